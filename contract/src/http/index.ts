@@ -1,0 +1,2 @@
+export type { RouteDefinition } from './defineRoute';
+export * from './routeTable';

@@ -1,0 +1,5 @@
+export * from './coordinates';
+export * from './identifiers';
+export * from './measurements';
+export * from './text';
+export * from './time';

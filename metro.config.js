@@ -1,11 +1,12 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { readBuildSettings } = require('./scripts/buildSettings');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// react-native-dotenv prefers the environment to its files, so the bundle gets the same address
+// that the native build has checked.
+const serverUrl = readBuildSettings().HEADLAND_SERVER_URL;
+process.env.HEADLAND_SERVER_URL = serverUrl;
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The address is inlined into a cached module, so a new address must invalidate the cache.
+  cacheVersion: `server=${serverUrl}`,
+});

@@ -1,0 +1,90 @@
+import type { Coordinates } from '@headland/contract';
+import { startTransition, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { useMapCanvas } from './mapCanvas';
+import { BASE_MAP_COLORS, MAX_ZOOM } from './mapTheme';
+import type { MapCamera, MapLayer } from './scene';
+import { useMapCamera, type MapFocus } from './useMapCamera';
+import { useStableCallback } from './useStableCallback';
+import { buildScene } from './viewport/buildScene';
+import type { MapPress } from './viewport/findPressedPoint';
+
+interface SceneMapProps {
+  layers: readonly MapLayer[];
+  focus: MapFocus | null;
+  /** The heights that controls cover. The camera and the base map's attribution keep clear. */
+  topInset?: number;
+  bottomInset?: number;
+  isInteractive?: boolean;
+  onMarkerPress?: (markerId: string) => void;
+  onMapPress?: (press: MapPress) => void;
+}
+
+/** Fills its parent with a map of `layers`, on the canvas that the entry point provides. */
+export const SceneMap = ({
+  layers,
+  focus,
+  topInset = 0,
+  bottomInset = 0,
+  isInteractive = true,
+  onMarkerPress,
+  onMapPress,
+}: SceneMapProps) => {
+  const MapCanvas = useMapCanvas();
+  const windowSize = useWindowDimensions();
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const { width, height } = layout ?? windowSize;
+  const insets = useMemo(() => ({ top: topInset, bottom: bottomInset }), [topInset, bottomInset]);
+  const frame = { width, height, insets };
+
+  const { camera, moveCamera, releaseFocus } = useMapCamera(focus, frame, MapCanvas.minZoom);
+  const [reportedCamera, setReportedCamera] = useState<MapCamera>();
+  const visibleCamera = reportedCamera ?? camera;
+  const { membersByClusterId, ...scene } = buildScene(layers, { ...frame, camera: visibleCamera });
+
+  const handleCameraChange = useCallback(
+    (nextCamera: MapCamera) => startTransition(() => setReportedCamera(nextCamera)),
+    [],
+  );
+  const handleGestureStart = useStableCallback(releaseFocus);
+  const handleMapPress = useStableCallback((point: Coordinates) =>
+    onMapPress?.({ point, zoom: visibleCamera.zoom }),
+  );
+  const handleMarkerPress = useStableCallback((markerId: string) => {
+    const members = membersByClusterId.get(markerId);
+    if (members) {
+      releaseFocus();
+      moveCamera({ points: members, maxZoom: MAX_ZOOM });
+    } else {
+      onMarkerPress?.(markerId);
+    }
+  });
+
+  return (
+    <View
+      style={[styles.map, !isInteractive && styles.inert]}
+      onLayout={({ nativeEvent }) => {
+        // A hidden screen has no size, and its map keeps the last one.
+        if (nativeEvent.layout.height > 0) {
+          setLayout(nativeEvent.layout);
+        }
+      }}
+    >
+      <MapCanvas
+        scene={scene}
+        camera={camera}
+        insets={insets}
+        isInteractive={isInteractive}
+        onGestureStart={handleGestureStart}
+        onCameraChange={handleCameraChange}
+        onMarkerPress={handleMarkerPress}
+        onMapPress={handleMapPress}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: BASE_MAP_COLORS.water },
+  inert: { pointerEvents: 'none' },
+});

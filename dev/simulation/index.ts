@@ -1,0 +1,4 @@
+export * from './chatReply';
+export type * from './passage';
+export * from './sampleTimes';
+export * from './shipSimulation';

@@ -1,5 +1,11 @@
 export * from './icons/markerArt';
 export * from './icons/markerParts';
+export * from './layers/aisLayer';
+export * from './layers/alertLayer';
+export * from './layers/chartLayer';
+export * from './layers/routeLayer';
+export * from './layers/trackLayer';
+export * from './layers/vesselLayer';
 export { MapCanvasContext, type MapCanvasComponent, type MapCanvasProps } from './mapCanvas';
 export * from './mapTheme';
 export type * from './scene';

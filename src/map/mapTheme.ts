@@ -44,6 +44,7 @@ export const LABEL_STYLE = {
 export const MARKER_PRIORITY = {
   chart: 1,
   waypoint: 2,
+  routeEndpoint: 3,
   fix: 3,
   aisTarget: 4,
   cluster: 5,

@@ -13,7 +13,7 @@ import {
 
 /** On Android each label is a bitmap of its own. */
 const MAX_LABEL_COUNT = 30;
-const MAX_LABEL_LENGTH = 20;
+const MAX_LABEL_LENGTH = 22;
 const LABEL_HEIGHT = LABEL_STYLE.lineHeight + 2 * LABEL_STYLE.paddingVertical;
 const LABEL_GAP = 2;
 const SIDES_BY_PREFERENCE: LabelSide[] = ['below', 'above', 'right', 'left'];

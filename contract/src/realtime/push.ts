@@ -12,11 +12,13 @@ export const PushServerFrameSchema = v.variant('type', [
   }),
   // An emergency was acknowledged, so its notification stops sounding.
   v.object({ type: v.literal('withdraw'), deliveryId: v.string(), notificationId: v.string() }),
+  v.object({ type: v.literal('pong') }),
 ]);
 export type PushServerFrame = v.InferOutput<typeof PushServerFrameSchema>;
 
-export const PushClientFrameSchema = v.object({
-  type: v.literal('confirm'),
-  deliveryId: v.string(),
-});
+export const PushClientFrameSchema = v.variant('type', [
+  v.object({ type: v.literal('confirm'), deliveryId: v.string() }),
+  // A text frame, because Android's socket library stops its own pings while the phone sleeps.
+  v.object({ type: v.literal('ping') }),
+]);
 export type PushClientFrame = v.InferOutput<typeof PushClientFrameSchema>;

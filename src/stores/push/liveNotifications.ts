@@ -1,0 +1,74 @@
+import {
+  AlertSeveritySchema,
+  buildAlertNotification,
+  buildChatNotification,
+  getChatNotificationId,
+  NOTIFY_PREFERENCE,
+  type Alert,
+  type ChatMessage,
+} from '@headland/contract';
+import type { Services } from '../../services';
+import type { AccountStore } from '../accountStore';
+import type { AlertStore } from '../alerts/alertStore';
+import type { FleetStore } from '../fleet/fleetStore';
+
+interface NotificationSources {
+  account: AccountStore;
+  alerts: AlertStore;
+  fleet: FleetStore;
+}
+
+const getSeverityIndex = (alert: Alert) => AlertSeveritySchema.options.indexOf(alert.severity);
+
+/** The screens show the same events, so a notification that fails loses nothing. */
+const ignoreFailure = (operation: Promise<void>) => void operation.catch(() => undefined);
+
+/**
+ * Keeps system notifications in step with live events: shows them where the push transport does
+ * not while the app is open, and withdraws those that no longer need an answer.
+ */
+export const createLiveNotifications = (
+  { notifier, pushTransport }: Services,
+  { account, alerts, fleet }: NotificationSources,
+) => {
+  let visibleThreadId: string | null = null;
+
+  const withdrawAlert = (alertId: string) => ignoreFailure(notifier.withdraw(alertId));
+
+  return {
+    withdrawAlert,
+
+    /** Call before the alert store applies `alert`. */
+    handleAlert(alert: Alert, isNew: boolean): void {
+      const previous = alerts.getState().alertsById.get(alert.id);
+      const isEscalated = previous && getSeverityIndex(alert) < getSeverityIndex(previous);
+      const isEnabled = account.getState().preferences[NOTIFY_PREFERENCE[alert.type]];
+      if ((isNew || isEscalated) && isEnabled && !pushTransport.presentsInForeground) {
+        ignoreFailure(notifier.show(buildAlertNotification(alert)));
+      } else if (alert.status === 'acknowledged' && previous?.status === 'open') {
+        withdrawAlert(alert.id);
+      }
+    },
+
+    handleMessage(message: ChatMessage): void {
+      const vessel = fleet.getState().vesselsById.get(message.vesselId);
+      const isUnseen = message.senderKind === 'ship' && message.vesselId !== visibleThreadId;
+      if (vessel && isUnseen && !pushTransport.presentsInForeground) {
+        ignoreFailure(notifier.show(buildChatNotification(message, vessel.name)));
+      }
+    },
+
+    /** Names the vessel whose thread is on screen, or none. */
+    setVisibleThread(vesselId: string | null): void {
+      const seenThreadId = vesselId ?? visibleThreadId;
+      visibleThreadId = vesselId;
+      if (seenThreadId) {
+        ignoreFailure(notifier.withdraw(getChatNotificationId(seenThreadId)));
+      }
+    },
+
+    withdrawForVessels(vesselIds: readonly string[]): void {
+      ignoreFailure(notifier.withdrawForVessels(vesselIds));
+    },
+  };
+};

@@ -1,0 +1,102 @@
+import * as v from 'valibot';
+import { createStore } from 'zustand';
+import type { NotificationAccess, Services } from '../../services';
+import { createCoalescedTask } from '../../utils/coalescedTask';
+import { getErrorCode } from '../errorMessage';
+import type { StoreContext } from '../storeContext';
+
+const PROMPT_ENTRY = 'notificationPrompt';
+
+const PromptStageSchema = v.picklist(['unexplained', 'postponed', 'requested']);
+type PromptStage = v.InferOutput<typeof PromptStageSchema>;
+
+export interface PushState {
+  /** Null until the system has been asked. */
+  access: NotificationAccess | null;
+  /** How far the user has been led toward the system's permission prompt. */
+  promptStage: PromptStage;
+  /** `undeliverable` means that the server has no key for this phone's push channel. */
+  registration: 'unknown' | 'registered' | 'undeliverable' | 'deregistered' | 'failed';
+  hydrate: () => Promise<void>;
+  /** Registers for pushes while they are permitted, so that the server knows who can be woken. */
+  syncRegistration: () => Promise<void>;
+  requestPermission: () => Promise<void>;
+  postponePermission: () => void;
+  openNotificationSettings: () => Promise<void>;
+  openBatterySettings: () => Promise<void>;
+  sendTestNotification: () => Promise<void>;
+}
+
+export const createPushStore = (
+  { api, cache, signal }: StoreContext,
+  { notifier, pushTransport }: Services,
+) =>
+  createStore<PushState>()((set, get) => {
+    const setPromptStage = (promptStage: PromptStage) => {
+      set({ promptStage });
+      cache.write(PROMPT_ENTRY, promptStage);
+    };
+
+    const register = async () => {
+      const body = await pushTransport.createRegistration();
+      const { credential, deliverable } = await api.request('registerPushToken', { body });
+      await pushTransport.start(credential);
+      set({ registration: deliverable ? 'registered' : 'undeliverable' });
+    };
+
+    const deregister = async () => {
+      await pushTransport.stop();
+      set({ registration: 'unknown' });
+      await api.request('deregisterPushToken', {});
+      set({ registration: 'deregistered' });
+    };
+
+    const syncRegistration = createCoalescedTask(async () => {
+      try {
+        const access = await notifier.getAccess();
+        if (signal.aborted) {
+          return;
+        }
+        set({ access });
+        if (access.isPermitted && get().registration !== 'registered') {
+          await register();
+        } else if (!access.isPermitted && get().registration !== 'deregistered') {
+          await deregister();
+        }
+      } catch {
+        set({ registration: 'failed' });
+      }
+    });
+
+    return {
+      access: null,
+      promptStage: 'unexplained',
+      registration: 'unknown',
+      syncRegistration,
+
+      hydrate: async () =>
+        set({ promptStage: (await cache.read(PROMPT_ENTRY, PromptStageSchema)) ?? 'unexplained' }),
+
+      requestPermission: async () => {
+        setPromptStage('requested');
+        await notifier.requestPermission();
+        await syncRegistration();
+      },
+
+      postponePermission: () => setPromptStage('postponed'),
+      openNotificationSettings: () => notifier.openNotificationSettings(),
+      openBatterySettings: () => notifier.openBatterySettings(),
+
+      sendTestNotification: async () => {
+        try {
+          await api.request('sendTestNotification', {});
+        } catch (error) {
+          if (getErrorCode(error) === 'noPushDevice') {
+            set({ registration: 'unknown' });
+            void syncRegistration();
+          }
+          throw error;
+        }
+      },
+    };
+  });

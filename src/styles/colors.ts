@@ -8,7 +8,7 @@ export const colors = {
   /** A fill under ink, or a graphic on `primary`. */
   secondaryLight: '#4DD0E1',
   accent: '#FF5722',
-  /** The accent as text on `primary`. */
+  /** The accent as large text on `primary`. */
   accentLight: '#FFCC80',
 
   page: '#FFFFFF',
@@ -27,6 +27,8 @@ export const colors = {
 
   error: '#D32F2F',
   errorDark: '#B71C1C',
+  /** An error as text on `primary` or `dialog`. */
+  errorInverse: '#FFE8C7',
   errorTint: '#FAE5E5',
   /** A fill under ink. As text, use `warningDark`. */
   warning: '#F57C00',

@@ -15,6 +15,8 @@ export const typography = {
   heading: { fontFamily: fonts.medium, fontSize: 18, lineHeight: 24 },
   subheading: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  /** No line height, which moves the text of a single-line input off centre on iOS. */
+  input: { fontFamily: fonts.regular, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   emphasis: { fontFamily: fonts.italic, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },

@@ -1,0 +1,5 @@
+export * from './ChoiceField';
+export * from './DiscardGuard';
+export * from './FormBody';
+export * from './SecretCard';
+export * from './TextField';

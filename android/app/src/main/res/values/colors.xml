@@ -1,0 +1,3 @@
+<resources>
+    <color name="headland_blue">#1565C0</color>
+</resources>

@@ -47,6 +47,8 @@ beforeEach(async () => {
   registrationId = pushSocket.storedOptions.registrationId;
 });
 
+afterEach(() => jest.useRealTimers());
+
 describe('start', () => {
   test('passes the push URL, the credential and the ping frames to the service', () => {
     expect(pushSocket.storedOptions).toMatchObject({
@@ -74,6 +76,20 @@ describe('messages', () => {
     await Promise.all([emitMessage(buildPushText('1')), emitMessage(buildWithdrawText('2'))]);
 
     expect(getDisplayedIds()).toEqual([]);
+  });
+
+  test('shows the next push after a native call that never returns', async () => {
+    jest.useFakeTimers();
+    notifeeModule.displayNotification.mockReturnValueOnce(new Promise(() => {}));
+
+    const tasks = Promise.allSettled([
+      emitMessage(buildPushText('1')),
+      emitMessage(buildPushText('2')),
+    ]);
+    await jest.advanceTimersByTimeAsync(15_000);
+    await tasks;
+
+    expect(getDisplayedIds()).toEqual([ALERT_ID]);
   });
 
   test('reconnects for a replay when a push could not be shown', async () => {
@@ -198,13 +214,13 @@ describe.each(Object.values(CLOSE_CODES))('close code %i', closeCode => {
     expect(pushSocket.storedOptions).toBeNull();
   });
 
-  test('replaces the shown alerts with a sign-out warning when it persists', async () => {
+  test('replaces the shown alerts with a warning when it persists', async () => {
     await emitMessage(buildPushText('1'));
 
     await emitDisconnected({ closeCode, downtimeMs: 20_000 });
 
     expect(getDisplayedIds()).toEqual([WARNING_ID]);
-    expect(getDisplayedNotification(WARNING_ID).body).toContain('signed out');
+    expect(getDisplayedNotification(WARNING_ID).body).toContain('no longer accepts');
   });
 
   test('does not stop a newer registration', async () => {

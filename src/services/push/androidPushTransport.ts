@@ -14,18 +14,20 @@ import {
   type DisconnectedEvent,
   type PushSocketEvent,
 } from '../../native/NativePushSocketAndroid';
+import { createSerialQueue } from '../../utils/serialQueue';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { showDeliveryWarning, withdrawDeliveryWarning } from './deliveryWarning';
 import type { Notifier } from './notifier';
 import { handlePushFrame } from './pushFrameHandler';
 import type { PushTransport } from './pushTransport';
-import { createSerialQueue } from './serialQueue';
+import { rejectOnTimeout } from './rejectOnTimeout';
 
 const PING_FRAME: PushClientFrame = { type: 'ping' };
 const PONG_FRAME: PushServerFrame = { type: 'pong' };
 const PING_INTERVAL_MS = 2 * MINUTE_MS;
 const RECONNECT_BACKOFF = { baseMs: 2 * SECOND_MS, maxMs: MINUTE_MS };
 const REPLAY_DELAY_MS = 30 * SECOND_MS;
+const TASK_TIMEOUT_MS = 15 * SECOND_MS;
 const OUTAGE_THRESHOLD_MS = 5 * MINUTE_MS;
 const REVOCATION_CLOSE_CODES: readonly number[] = Object.values(CLOSE_CODES);
 // Registering again revokes the old credential shortly before `start` receives the new one.
@@ -36,7 +38,7 @@ export class AndroidPushTransport implements PushTransport {
   readonly presentsInForeground = true;
 
   private readonly socket = getPushSocketModule();
-  private readonly enqueue = createSerialQueue();
+  private readonly runExclusively = createSerialQueue();
   private isOutageReported = false;
 
   constructor(
@@ -53,7 +55,7 @@ export class AndroidPushTransport implements PushTransport {
     if (credential === null) {
       throw new Error('The Android push socket requires a credential, but received null');
     }
-    await this.enqueue(() =>
+    await this.enqueueTask(() =>
       this.socket.start({
         registrationId: createUuid(),
         url: `${this.serverUrl}${PUSH_PATH}`,
@@ -66,25 +68,38 @@ export class AndroidPushTransport implements PushTransport {
   }
 
   stop(): Promise<void> {
-    return this.enqueue(() => this.stopDelivery());
+    return this.enqueueTask(() => this.stopDelivery());
   }
 
   /** The body of the headless task. The phone stays awake until the returned promise settles. */
-  handleEvent(event: PushSocketEvent): Promise<void> {
-    return this.enqueue(async () => {
-      // An event can arrive after a sign-out, or after the next user's sign-in.
-      if (event.registrationId !== (await this.socket.getRegistrationId())) {
-        return;
-      }
-      switch (event.type) {
-        case 'connected':
-          return this.handleConnect();
-        case 'message':
-          return this.handleMessage(event.text);
-        case 'disconnected':
-          return this.handleDisconnect(event);
-      }
-    });
+  async handleEvent(event: PushSocketEvent): Promise<void> {
+    try {
+      await this.enqueueTask(() => this.applyEvent(event));
+    } catch (error) {
+      // The server replays an unconfirmed frame only on a new connection.
+      this.socket.scheduleReconnect(REPLAY_DELAY_MS);
+      throw error;
+    }
+  }
+
+  /** Runs tasks in order. The timeout keeps a stalled native call from blocking later pushes. */
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
+    return this.runExclusively(() => rejectOnTimeout(task(), TASK_TIMEOUT_MS, 'Push task'));
+  }
+
+  private async applyEvent(event: PushSocketEvent): Promise<void> {
+    // An event can arrive after a sign-out, or after the next user's sign-in.
+    if (event.registrationId !== (await this.socket.getRegistrationId())) {
+      return;
+    }
+    switch (event.type) {
+      case 'connected':
+        return this.handleConnect();
+      case 'message':
+        return this.handleMessage(event.text);
+      case 'disconnected':
+        return this.handleDisconnect(event);
+    }
   }
 
   private async handleConnect(): Promise<void> {
@@ -92,18 +107,12 @@ export class AndroidPushTransport implements PushTransport {
     await withdrawDeliveryWarning();
   }
 
-  private async handleMessage(text: string): Promise<void> {
-    try {
-      await handlePushFrame(text, {
-        notifier: this.notifier,
-        storage: this.storage,
-        sendFrame: frame => this.socket.sendText(JSON.stringify(frame)),
-      });
-    } catch (error) {
-      // The server replays an unconfirmed frame only on a new connection.
-      this.socket.scheduleReconnect(REPLAY_DELAY_MS);
-      throw error;
-    }
+  private handleMessage(text: string): Promise<void> {
+    return handlePushFrame(text, {
+      notifier: this.notifier,
+      storage: this.storage,
+      sendFrame: frame => this.socket.sendText(JSON.stringify(frame)),
+    });
   }
 
   private async handleDisconnect(event: DisconnectedEvent): Promise<void> {

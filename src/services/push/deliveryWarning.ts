@@ -6,7 +6,8 @@ const NOTIFICATION_ID = 'delivery-warning';
 const WARNING_TEXTS = {
   serverUnreachable:
     'This phone has had no contact with the Headland server for 5 minutes. Check its connection.',
-  credentialRevoked: 'This phone has been signed out of Headland. Tap to sign in again.',
+  credentialRevoked:
+    'The server no longer accepts this phone. Open Headland to reconnect or sign in.',
 };
 
 /** Tells the user of an Android phone that pushes no longer reach it. */

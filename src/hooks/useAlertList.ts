@@ -27,8 +27,8 @@ const useLoadedAlerts = (filter: AlertFilter, boundary: PageBoundary | null) =>
     ),
   );
 
-export const useOpenEmergencies = () =>
-  useLoadedAlerts({ type: 'emergency', status: 'open' }, null);
+export const useEmergencies = (status: 'open' | 'active') =>
+  useLoadedAlerts({ type: 'emergency', status }, null);
 
 /** A paged list of alerts that follows live changes. Offline, it lists the cached alerts. */
 export const useAlertList = ({ vesselId, type, status }: AlertFilter) => {
@@ -56,12 +56,7 @@ export const useAlertList = ({ vesselId, type, status }: AlertFilter) => {
   return {
     ...useLoad(reloadPages),
     alerts: useLoadedAlerts(filter, boundary),
-    hasMore: boundary !== null,
-    moreError: nextPage.error,
-    loadMore: () => {
-      if (boundary && !nextPage.isPending) {
-        nextPage.run();
-      }
-    },
+    /** Null when the last page is loaded. */
+    nextPage: boundary && nextPage,
   };
 };

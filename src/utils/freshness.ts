@@ -35,3 +35,7 @@ export const formatLaggingFixAge = (
   const lagMs = Date.parse(lastReceivedAt) - Date.parse(position.at);
   return lagMs > FRESH_LIMIT_MS ? formatAge(position.at, nowMs) : null;
 };
+
+/** Formats `Last data 5 m ago`, for a line without a label of its own. */
+export const formatLastData = (lastReceivedAt: string | null, nowMs: number): string =>
+  (lastReceivedAt === null ? '' : 'Last data ') + formatLastDataAge(lastReceivedAt, nowMs);

@@ -13,7 +13,7 @@ import { AppText, IconButton } from '../common';
 
 interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | null>;
   label: string;
   hint?: string;
   isPassword?: boolean;
@@ -47,7 +47,7 @@ export const TextField = <Values extends FieldValues, Output>({
         <TextInput
           ref={field.ref}
           aria-label={label}
-          value={field.value}
+          value={field.value ?? ''}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

@@ -25,6 +25,7 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let hasNetwork = true;
+  let isSuspended = false;
   /** True once a reload has closed the gap before the current socket. */
   let isCaughtUp = false;
 
@@ -51,7 +52,7 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
     failureCount = 0;
     recordLoad();
     connection.setState({ isOffline: false, reloadCount: reloadCount + 1 });
-    if (isOffline) {
+    if (isOffline && !isSuspended) {
       live.probe();
     }
     void stores.alertQueue.getState().flush();
@@ -87,8 +88,20 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
     }
   };
 
+  const closeSocket = () => {
+    live.disconnect();
+    connection.setState({ isLive: false });
+  };
+
+  /** Stops live updates while the app is in the background, where pushes carry the alerts. */
+  const suspend = () => {
+    isSuspended = true;
+    closeSocket();
+  };
+
   /** Checks the connection and reloads, as when the app returns to the foreground. */
   const resume = () => {
+    isSuspended = false;
     clock.getState().tick();
     live.probe();
     void reload();
@@ -99,12 +112,11 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
       return;
     }
     hasNetwork = isConnected;
-    if (isConnected) {
-      resume();
-    } else {
-      live.disconnect();
-      connection.setState({ isLive: false });
+    if (!isConnected) {
+      closeSocket();
       markOffline();
+    } else if (!isSuspended) {
+      resume();
     }
   };
 
@@ -119,5 +131,5 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
     void reload();
   };
 
-  return { start, reload, resume, markOffline };
+  return { start, reload, suspend, resume, markOffline };
 };

@@ -2,17 +2,19 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii, spacing } from '../../../styles';
+import { MoreRow, type NextPage } from '../MoreRow';
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
-  'keyExtractor' | 'onEndReached' | 'onRefresh' | 'refreshing' | 'testID'
+  'keyExtractor' | 'onRefresh' | 'refreshing' | 'testID'
 >;
 
 interface CardListProps<Item> extends ListProps<Item> {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
-  footer?: ReactElement | null;
+  /** Present while there are more items, which scrolling to the end loads. */
+  nextPage?: NextPage | null;
   emptyState: ReactElement;
 }
 
@@ -21,7 +23,7 @@ export const CardList = <Item,>({
   items,
   renderRow,
   header,
-  footer,
+  nextPage,
   emptyState,
   ...listProps
 }: CardListProps<Item>) => {
@@ -53,7 +55,8 @@ export const CardList = <Item,>({
         </View>
       }
       ListEmptyComponent={emptyState}
-      ListFooterComponent={footer}
+      ListFooterComponent={nextPage && <MoreRow label="Show older" nextPage={nextPage} />}
+      onEndReached={nextPage?.isPending ? undefined : nextPage?.run}
       // A new first row must come into view, not be added above the visible ones.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, spacing } from '../../../styles';
+import { layout, spacing } from '../../../styles';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { RowCard } from '../RowCard';
 
 interface ReadoutCardProps {
   /** Values by label, in order. A null value leaves its row out. */
@@ -9,27 +9,21 @@ interface ReadoutCardProps {
 }
 
 export const ReadoutCard = ({ readouts }: ReadoutCardProps) => (
-  <Card style={styles.card}>
+  <RowCard>
     {Object.entries(readouts)
       .filter(([, value]) => value !== null)
-      .map(([label, value], index) => (
-        <View
-          key={label}
-          accessible
-          style={[layout.wrappingRow, styles.row, index > 0 && styles.rule]}
-        >
+      .map(([label, value]) => (
+        <View key={label} accessible style={[layout.wrappingRow, styles.row]}>
           <AppText color="muted">{label}</AppText>
           <AppText variant="label" align="right" selectable style={styles.value}>
             {value}
           </AppText>
         </View>
       ))}
-  </Card>
+  </RowCard>
 );
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xxs },
-  row: { rowGap: 0, paddingVertical: spacing.sm },
-  rule: { borderTopWidth: 1, borderTopColor: colors.border },
+  row: { rowGap: 0, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
   value: { flexGrow: 1, flexShrink: 1 },
 });

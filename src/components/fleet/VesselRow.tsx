@@ -1,0 +1,85 @@
+import type { Preferences, Vessel } from '@headland/contract';
+import { StyleSheet, View } from 'react-native';
+import { layout, spacing } from '../../styles';
+import type { AlertFlags } from '../../utils/alertFlags';
+import {
+  formatAttentionReason,
+  listAttentionReasons,
+  type AttentionReason,
+} from '../../utils/attention';
+import { formatLaggingFixAge, formatLastDataAge, getFreshness } from '../../utils/freshness';
+import { formatDateTime } from '../../utils/time';
+import { formatCount } from '../../utils/units';
+import { AppText, Badge, Touchable, type BadgeFill } from '../common';
+import { FreshnessBadge } from './FreshnessBadge';
+
+const REASON_FILLS: Record<AttentionReason, BadgeFill> = {
+  emergency: 'error',
+  offRoute: 'warning',
+  suspectPosition: 'suspect',
+  noData: 'muted',
+  noFix: 'muted',
+  etaOverdue: 'caution',
+  highWind: 'caution',
+  highWaves: 'caution',
+};
+
+interface VesselRowProps {
+  vessel: Vessel;
+  flags: AlertFlags;
+  unreadCount: number;
+  nowMs: number;
+  preferences: Preferences;
+  onPress: () => void;
+}
+
+export const VesselRow = ({
+  vessel,
+  flags,
+  unreadCount,
+  nowMs,
+  preferences: { timeMode, speedUnit },
+  onPress,
+}: VesselRowProps) => {
+  const { name, lastReceivedAt } = vessel;
+  const reasons = listAttentionReasons(vessel, flags, nowMs);
+  const fixAge = formatLaggingFixAge(vessel, nowMs);
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={layout.row}>
+        <AppText variant="subheading" style={layout.fill}>
+          {name}
+        </AppText>
+        {lastReceivedAt && <FreshnessBadge freshness={getFreshness(lastReceivedAt, nowMs)} />}
+      </View>
+      <View style={[layout.wrappingRow, styles.times]}>
+        {lastReceivedAt && (
+          <AppText color="muted">{formatDateTime(lastReceivedAt, timeMode)}</AppText>
+        )}
+        <AppText variant="label">{formatLastDataAge(lastReceivedAt, nowMs)}</AppText>
+      </View>
+      {fixAge && <AppText color="muted">Last fix {fixAge}</AppText>}
+      {reasons.length + unreadCount > 0 && (
+        <View style={[layout.wrappingRow, styles.badges]}>
+          {reasons.map(reason => (
+            <Badge
+              key={reason}
+              label={formatAttentionReason(reason, vessel, speedUnit)}
+              fill={REASON_FILLS[reason]}
+            />
+          ))}
+          {unreadCount > 0 && (
+            <Badge label={formatCount(unreadCount, 'unread message')} fill="primary" />
+          )}
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xxs, padding: spacing.md },
+  times: { justifyContent: 'space-between', rowGap: 0 },
+  badges: { gap: spacing.xxs, marginTop: spacing.xxs },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { VesselRow } from '../../components/fleet/VesselRow';
+import { usePreferences } from '../../hooks/useAccount';
+import { useAlertFlags, useVessel } from '../../hooks/useFleet';
+import { useNow } from '../../hooks/useNow';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
+import type { ScreenNavigation } from '../../navigation/routes';
+
+interface ShipListItemProps {
+  vesselId: string;
+}
+
+/** Subscribes to one vessel, so that a position update renders only its row. */
+export const ShipListItem = memo(({ vesselId }: ShipListItemProps) => {
+  const navigation = useNavigation<ScreenNavigation>();
+  const vessel = useVessel(vesselId);
+  const flags = useAlertFlags(vesselId);
+  const unreadCount = useUnreadCount(vesselId);
+  const preferences = usePreferences();
+  const nowMs = useNow();
+  return (
+    vessel && (
+      <VesselRow
+        vessel={vessel}
+        flags={flags}
+        unreadCount={unreadCount}
+        nowMs={nowMs}
+        preferences={preferences}
+        onPress={() => navigation.navigate('ShipDetail', { vesselId })}
+      />
+    )
+  );
+});

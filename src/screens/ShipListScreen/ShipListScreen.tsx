@@ -1,0 +1,87 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useMemo, useState } from 'react';
+import {
+  CardList,
+  CountTiles,
+  FilterChips,
+  HeaderBand,
+  SearchField,
+  StateMessage,
+} from '../../components/common';
+import { FleetPlaceholder } from '../../components/fleet/FleetPlaceholder';
+import { NoMatchingVessel } from '../../components/fleet/NoMatchingVessel';
+import { useRefresh } from '../../hooks/useConnection';
+import { useFleetStatus, useVesselIds, useVesselSearch } from '../../hooks/useFleet';
+import { RefreshButton } from '../shared/RefreshButton';
+import { ShipListItem } from './ShipListItem';
+import { useAttentionIds, useFreshCount } from './useFleetSummary';
+
+const renderVessel = (vesselId: string) => <ShipListItem vesselId={vesselId} />;
+
+export const ShipListScreen = () => {
+  const [query, setQuery] = useState('');
+  const [isAttentionOnly, setIsAttentionOnly] = useState(false);
+  const status = useFleetStatus();
+  const vesselCount = useVesselIds().length;
+  const freshCount = useFreshCount();
+  const attentionIds = useAttentionIds();
+  const matchingIds = useVesselSearch(query);
+  const { refresh, isRefreshing } = useRefresh();
+
+  const listedIds = useMemo(
+    () => (isAttentionOnly ? matchingIds.filter(id => attentionIds.has(id)) : matchingIds),
+    [isAttentionOnly, matchingIds, attentionIds],
+  );
+
+  const renderEmptyState = () => {
+    if (status !== 'ready') {
+      return <FleetPlaceholder status={status} onRetry={refresh} />;
+    }
+    return query.trim() === '' ? (
+      <StateMessage icon={CircleCheck} message="No vessel needs attention." />
+    ) : (
+      <NoMatchingVessel />
+    );
+  };
+
+  return (
+    <>
+      <HeaderBand title="Ship List" action={<RefreshButton />}>
+        <SearchField value={query} onChange={setQuery} />
+      </HeaderBand>
+      <CardList
+        testID="ship-list"
+        items={listedIds}
+        keyExtractor={id => id}
+        renderRow={renderVessel}
+        onRefresh={refresh}
+        refreshing={isRefreshing}
+        emptyState={renderEmptyState()}
+        header={
+          status === 'ready' && (
+            <>
+              {query === '' && (
+                <CountTiles
+                  tiles={[
+                    { label: 'Vessels', count: vesselCount, color: 'primary' },
+                    { label: 'Reporting', count: freshCount, color: 'success' },
+                    { label: 'To check', count: attentionIds.size, color: 'warningDark' },
+                  ]}
+                />
+              )}
+              <FilterChips
+                label="Show"
+                value={isAttentionOnly}
+                onChange={setIsAttentionOnly}
+                choices={[
+                  { value: false, label: 'All vessels' },
+                  { value: true, label: `Needs attention (${attentionIds.size})` },
+                ]}
+              />
+            </>
+          )
+        }
+      />
+    </>
+  );
+};

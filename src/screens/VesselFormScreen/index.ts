@@ -1,0 +1,2 @@
+export * from './AddVesselScreen';
+export * from './EditVesselScreen';

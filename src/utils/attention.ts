@@ -1,8 +1,13 @@
-import { HOUR_MS, type SpeedUnit, type Vessel } from '@headland/contract';
+import {
+  formatHeight,
+  formatSpeed,
+  HOUR_MS,
+  type SpeedUnit,
+  type Vessel,
+} from '@headland/contract';
 import type { AlertFlags } from './alertFlags';
 import { DELAYED_LIMIT_MS } from './freshness';
 import { isEtaOverdue } from './time';
-import { formatHeight, formatSpeed } from './units';
 
 const GALE_WIND_KN = 34;
 const HIGH_WAVE_M = 4;

@@ -2,13 +2,13 @@ import {
   formatDirection,
   formatLatitude,
   formatLongitude,
+  formatSpeed,
   type Position,
   type Preferences,
 } from '@headland/contract';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../styles';
 import { formatAge, formatDateTime } from '../../utils/time';
-import { formatSpeed } from '../../utils/units';
 import { AppText, Card, ReadoutCard } from '../common';
 import { CompassDial } from './CompassDial';
 

@@ -1,10 +1,16 @@
-import type { Preferences, WeatherSample } from '@headland/contract';
+import {
+  convertSpeed,
+  formatHeight,
+  formatSpeed,
+  SPEED_UNIT_LABELS,
+  type Preferences,
+  type WeatherSample,
+} from '@headland/contract';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 import { colors, spacing } from '../../styles';
 import { formatClock, formatDateTime, formatZone } from '../../utils/time';
-import { convertSpeed, formatHeight, formatSpeed, SPEED_UNIT_LABELS } from '../../utils/units';
 import { AppText, Card } from '../common';
 import { AXIS_TEXT, PANEL_HEIGHT, TrendPanel } from './TrendPanel';
 import { listTimeTicks, TREND_SPAN_MS } from './trendSeries';

@@ -1,4 +1,10 @@
-import { formatDirection, type SpeedUnit, type WeatherSample } from '@headland/contract';
+import {
+  formatDirection,
+  formatHeight,
+  formatSpeed,
+  type SpeedUnit,
+  type WeatherSample,
+} from '@headland/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
@@ -7,7 +13,6 @@ import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, sizes, spacing, type ColorName } from '../../styles';
-import { formatHeight, formatSpeed } from '../../utils/units';
 import { formatBeaufort, formatCompassPoint } from '../../utils/weather';
 import { AppText, Card } from '../common';
 

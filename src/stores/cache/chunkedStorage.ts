@@ -2,7 +2,6 @@ import type { KeyValueStorage } from '../../services';
 
 /** Android reads a row through a 2 MB cursor window, so a long value is stored in chunks. */
 const CHUNK_LENGTH = 100_000;
-const READ_BATCH_SIZE = 200;
 
 const isHighSurrogate = (codeUnit: number): boolean => codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 
@@ -41,11 +40,7 @@ export class ChunkedStorage {
 
   /** Reads the texts of `names` in order. A missing entry reads as the empty string. */
   async read(names: readonly string[]): Promise<string[]> {
-    const keys = names.flatMap(name => this.listKeys(name));
-    const chunks: Record<string, string | null> = {};
-    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      Object.assign(chunks, await this.storage.getMany(keys.slice(start, start + READ_BATCH_SIZE)));
-    }
+    const chunks = await this.storage.getMany(names.flatMap(name => this.listKeys(name)));
     return names.map(name =>
       this.listKeys(name)
         .map(key => chunks[key])

@@ -1,0 +1,36 @@
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { bundlePage } from './src/bridge/pageBundle';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, 'dist');
+
+/** Builds a directory that needs only Node, since a ship may have no access to a registry. */
+const buildGateway = async (): Promise<void> => {
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  await build({
+    entryPoints: [path.join(__dirname, 'src/main.ts')],
+    outfile: path.join(OUTPUT_DIRECTORY, 'gateway.js'),
+    platform: 'node',
+    target: 'node20',
+    bundle: true,
+    external: ['esbuild'],
+  });
+  // ggencoder runs its self-test when the file that holds it is the process's entry point.
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'main.js'), "require('./gateway.js');\n");
+  await writeFile(path.join(OUTPUT_DIRECTORY, 'package.json'), '{ "type": "commonjs" }\n');
+
+  const pageDirectory = path.join(OUTPUT_DIRECTORY, 'public');
+  await mkdir(pageDirectory);
+  for (const [fileName, content] of await bundlePage()) {
+    await writeFile(path.join(pageDirectory, fileName), content);
+  }
+
+  // node-gyp-build loads LevelDB's binary for the platform from `prebuilds` beside the bundle.
+  const levelDirectory = path.dirname(require.resolve('classic-level'));
+  await cp(path.join(levelDirectory, 'prebuilds'), path.join(OUTPUT_DIRECTORY, 'prebuilds'), {
+    recursive: true,
+  });
+};
+
+void buildGateway();

@@ -1,0 +1,101 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- ggencoder ships no types.
+/// <reference path="./ggencoder.d.ts" />
+import type { Coordinates } from '@headland/contract';
+import { AisDecode } from 'ggencoder';
+import { appendChecksum } from '../feed/checksum';
+import type { Motion } from '../sentences';
+import type { AisEta } from './eta';
+
+export interface AisPosition extends Coordinates, Motion {
+  headingDeg: number | null;
+  /** The UTC second at which the fix was taken. */
+  second: number | null;
+}
+
+export interface AisVoyage {
+  destination: string | null;
+  eta: AisEta | null;
+}
+
+export interface AisMessage {
+  mmsi: string;
+  name: string | null;
+  position: AisPosition | null;
+  voyage: AisVoyage | null;
+}
+
+const VOYAGE_TYPE = 5;
+const LONG_RANGE_TYPE = 27;
+const MAX_MMSI = 999_999_999;
+
+/**
+ * The payload length that covers the fields in use, by first character (types 1, 2, 3, 5, 18,
+ * 19, 24 and 27). ggencoder reads missing bits as zeros, and prints to stdout on other types.
+ */
+const MIN_PAYLOAD_LENGTHS = new Map([
+  ['1', 24],
+  ['2', 24],
+  ['3', 24],
+  ['5', 51],
+  ['B', 24],
+  ['C', 44],
+  ['H', 8],
+  ['K', 16],
+]);
+
+/** AIS codes "not available" as the first value above a field's range. */
+const readAvailable = (value: number | undefined, notAvailableCode: number): number | null =>
+  value !== undefined && value < notAvailableCode ? value : null;
+
+const readPosition = ({ lat, lon, sog, cog, hdg, utc }: AisDecode): AisPosition | null =>
+  lat === undefined || lon === undefined
+    ? null
+    : {
+        lat,
+        lon,
+        sogKn: readAvailable(sog, 102.3),
+        cogDeg: readAvailable(cog, 360),
+        headingDeg: readAvailable(hdg, 360),
+        second: readAvailable(utc, 60),
+      };
+
+// ggencoder reads these coordinates as unsigned, which loses the south and the west.
+const readLongRangePosition = (decoded: AisDecode): AisPosition => ({
+  lat: decoded.GetInt(62, 17, true) / 600,
+  lon: decoded.GetInt(44, 18, true) / 600,
+  sogKn: readAvailable(decoded.sog, 63),
+  cogDeg: readAvailable(decoded.cog, 360),
+  headingDeg: null,
+  second: null,
+});
+
+const readVoyage = ({ destination, etaMo, etaDay, etaHr, etaMin }: AisDecode): AisVoyage => {
+  const month = readAvailable(etaMo, 13);
+  const hour = readAvailable(etaHr, 24);
+  const minute = readAvailable(etaMin, 60);
+  const hasEta = month && etaDay && hour !== null && minute !== null;
+  return {
+    destination: destination || null,
+    eta: hasEta ? { month, day: etaDay, hour, minute } : null,
+  };
+};
+
+/** Decodes the payload of a complete vessel message. Returns null for any other. */
+export const decodeAisPayload = (payload: string): AisMessage | null => {
+  if (payload.length < (MIN_PAYLOAD_LENGTHS.get(payload.charAt(0)) ?? Infinity)) {
+    return null;
+  }
+  const decoded = new AisDecode(`!${appendChecksum(`AIVDM,1,1,,A,${payload},0`)}`);
+  if (decoded.immsi === 0 || decoded.immsi > MAX_MMSI) {
+    return null;
+  }
+  const position =
+    decoded.aistype === LONG_RANGE_TYPE ? readLongRangePosition(decoded) : readPosition(decoded);
+  const isInRange = position && Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180;
+  return {
+    mmsi: decoded.mmsi,
+    name: decoded.shipname || null,
+    position: isInRange ? position : null,
+    voyage: decoded.aistype === VOYAGE_TYPE && decoded.valid ? readVoyage(decoded) : null,
+  };
+};

@@ -1,0 +1,38 @@
+import { useEffect } from 'preact/hooks';
+import type { BridgeAlert } from '../../bridgeState';
+import { formatCount } from '../format';
+
+interface StatusStripsProps {
+  emergencies: BridgeAlert[];
+  unreadCount: number;
+  isUnreachable: boolean;
+}
+
+/** What needs an answer. It stays in view while the page scrolls. */
+export const StatusStrips = ({ emergencies, unreadCount, isUnreachable }: StatusStripsProps) => {
+  useEffect(() => {
+    document.title = unreadCount > 0 ? `(${unreadCount}) Headland Bridge` : 'Headland Bridge';
+  }, [unreadCount]);
+
+  const [newest] = emergencies;
+  return (
+    <aside class="strips" aria-label="Needs attention" aria-live="assertive">
+      {isUnreachable && (
+        <p class="strip warning">
+          No contact with the gateway. What you see may be out of date. Check its power and network.
+        </p>
+      )}
+      {newest && (
+        <a class="strip alarm" href="#emergency">
+          {emergencies.length > 1 ? `${emergencies.length} emergencies` : 'Emergency'}:{' '}
+          {newest.text}
+        </a>
+      )}
+      {unreadCount > 0 && (
+        <a class="strip message" href="#chat">
+          {formatCount(unreadCount, 'new message')} from shore
+        </a>
+      )}
+    </aside>
+  );
+};

@@ -1,0 +1,66 @@
+import type { Coordinates } from '@headland/contract';
+import type { AisMessage } from '../ais/aisMessage';
+import type {
+  AlertIdentity,
+  AlertReading,
+  CurrentReading,
+  MagneticHeadingReading,
+  Motion,
+  MotionReading,
+  TrueHeadingReading,
+  WindReading,
+} from '../sentences';
+
+export interface FixObservation extends Coordinates {
+  type: 'fix';
+  source: string;
+  /** Null for a sentence that carries no time. */
+  atMs: number | null;
+  /** Whether the sentence itself stated the date of `atMs`. */
+  hasDate: boolean;
+  motion: Motion | null;
+  variationDeg: number | null;
+}
+
+interface TimeObservation {
+  type: 'time';
+  atMs: number;
+}
+
+export interface SensorObservation {
+  type: 'sensor';
+  source: string;
+  reading:
+    MotionReading | TrueHeadingReading | MagneticHeadingReading | WindReading | CurrentReading;
+}
+
+export interface AisObservation {
+  type: 'ais';
+  source: string;
+  isOwnShip: boolean;
+  message: AisMessage;
+}
+
+export interface AlertObservation {
+  type: 'alert';
+  source: string;
+  /** When the device says that the alert last changed. */
+  atMs: number | null;
+  reading: AlertReading;
+}
+
+/** The complete list of a device's ALF alerts that are not in the normal state. */
+export interface AlertListObservation {
+  type: 'alertList';
+  source: string;
+  entries: AlertIdentity[];
+}
+
+/** A complete, dated statement of one device, which `source` identifies. */
+export type Observation =
+  | FixObservation
+  | TimeObservation
+  | SensorObservation
+  | AisObservation
+  | AlertObservation
+  | AlertListObservation;

@@ -1,0 +1,117 @@
+import type { AlertSeverity, Coordinates } from '@headland/contract';
+
+/** Speed and course over ground. */
+export interface Motion {
+  sogKn: number | null;
+  cogDeg: number | null;
+}
+
+export interface FixReading extends Coordinates {
+  type: 'fix';
+  timeOfDayMs: number | null;
+  /** Midnight UTC of the stated date, before any week rollover correction. */
+  dateMs?: number | null;
+  motion?: Motion;
+  /** Magnetic variation, positive east. */
+  variationDeg?: number | null;
+}
+
+export interface TimeReading {
+  type: 'time';
+  timeOfDayMs: number;
+  dateMs: number | null;
+}
+
+export interface MotionReading extends Motion {
+  type: 'motion';
+}
+
+export interface TrueHeadingReading {
+  type: 'trueHeading';
+  headingDeg: number | null;
+}
+
+export interface MagneticHeadingReading {
+  type: 'magneticHeading';
+  /** Corrected for deviation. */
+  headingDeg: number | null;
+  variationDeg: number | null;
+}
+
+export interface WindReading {
+  type: 'wind';
+  /** `compass` is true wind from north. The other two are measured clockwise from the bow. */
+  reference: 'compass' | 'trueFromBow' | 'apparentFromBow';
+  angleDeg: number | null;
+  speedKn: number | null;
+}
+
+export interface CurrentReading {
+  type: 'current';
+  reference: 'compass' | 'bow';
+  setDeg: number | null;
+  driftKn: number | null;
+  depthM: number | null;
+}
+
+export interface AisFragmentReading {
+  type: 'aisFragment';
+  isOwnShip: boolean;
+  fragmentCount: number;
+  fragmentNumber: number;
+  messageId: string;
+  channel: string;
+  payload: string;
+}
+
+/** Identifies an alert at one source. */
+export interface AlertIdentity {
+  mnemonic: string;
+  alertId: number;
+  instance: number;
+}
+
+export type AlertCondition = 'active' | 'rectified' | 'normal';
+export type AlertPriority = 'emergency' | AlertSeverity;
+
+export interface AlertReading extends AlertIdentity {
+  type: 'alert';
+  formatter: 'ALF' | 'ALR';
+  timeOfDayMs: number | null;
+  condition: AlertCondition;
+  priority: AlertPriority;
+  text: string;
+  /** The message id of the description sentence that follows, or null if none does. */
+  descriptionMessageId: string | null;
+}
+
+export interface AlertDescriptionReading {
+  type: 'alertDescription';
+  messageId: string;
+  text: string;
+}
+
+export interface AlertListPartReading {
+  type: 'alertListPart';
+  partCount: number;
+  partNumber: number;
+  messageId: string;
+  entries: AlertIdentity[];
+}
+
+/** What one sentence states, before it is dated or combined with others. */
+export type Reading =
+  | FixReading
+  | TimeReading
+  | MotionReading
+  | TrueHeadingReading
+  | MagneticHeadingReading
+  | WindReading
+  | CurrentReading
+  | AisFragmentReading
+  | AlertReading
+  | AlertDescriptionReading
+  | AlertListPartReading;
+
+/** Decodes the fields after the address. Returns null for a void or malformed sentence. */
+export type SentenceDecoder = (fields: readonly string[]) => Reading | null;

@@ -1,0 +1,130 @@
+import path from 'node:path';
+import type { Logger } from 'pino';
+import type { Clock } from '../clock';
+import { getErrorMessage } from '../errors';
+import type { Store, Transaction } from '../store/store';
+import type { Table } from '../store/table';
+import { listFiles, type ListedFile } from './directoryListing';
+import { readVoyageFile } from './fileContent';
+import { parseRoute } from './rtz';
+import { parseUserChart } from './userChart';
+import type { VoyageService } from './voyageService';
+import { applyRoute } from './voyageState';
+
+export interface FileRefusal {
+  fileName: string;
+  reason: string;
+}
+
+interface VoyageDirectoryDependencies {
+  directory: string;
+  fallbackLimitM: number;
+  store: Store;
+  voyage: VoyageService;
+  /** Keeps a restart from importing a file again, which would undo an arrival. */
+  importedFiles: Table<ListedFile>;
+  shipClock: Clock;
+  logger: Logger;
+}
+
+/** An error of the operating system, such as a locked file, may pass without the file changing. */
+const isSystemError = (error: unknown): boolean =>
+  typeof error === 'object' && error !== null && 'syscall' in error;
+
+/**
+ * Imports the routes and user charts that are saved in one directory. The last good file of each
+ * kind is in force. The directory is polled, since a network share sends no change events.
+ */
+export class VoyageDirectory {
+  private previousSignatures = new Map<string, string>();
+  /** A refusal with a null signature is retried at each scan. */
+  private readonly refusals = new Map<string, { signature: string | null; reason: string }>();
+
+  constructor(private readonly dependencies: VoyageDirectoryDependencies) {}
+
+  get path(): string {
+    return this.dependencies.directory;
+  }
+
+  listRefusals(): FileRefusal[] {
+    return [...this.refusals].map(([fileName, { reason }]) => ({ fileName, reason }));
+  }
+
+  /** Imports each new file that has not changed since the previous scan, or at once if `isInitial`. */
+  async scanFiles({ isInitial = false } = {}): Promise<void> {
+    const { directory, importedFiles } = this.dependencies;
+    const files = await listFiles(directory).catch((error: unknown) => {
+      this.refuseFile({ fileName: directory, signature: '' }, error);
+      return null;
+    });
+    if (!files) {
+      return;
+    }
+    for (const file of files) {
+      const { fileName, signature } = file;
+      const isSettled = isInitial || this.previousSignatures.get(fileName) === signature;
+      const isKnown = [importedFiles.get(fileName), this.refusals.get(fileName)].some(
+        known => known?.signature === signature,
+      );
+      if (isSettled && !isKnown) {
+        await this.importFile(file);
+      }
+    }
+    this.previousSignatures = new Map(files.map(file => [file.fileName, file.signature]));
+    await this.forgetRemovedFiles(new Set(this.previousSignatures.keys()));
+  }
+
+  private async importFile(file: ListedFile): Promise<void> {
+    const { store, importedFiles, logger } = this.dependencies;
+    try {
+      const applyContent = await this.readFile(file.fileName);
+      await store.runTransaction(transaction => {
+        applyContent(transaction);
+        importedFiles.edit(transaction).set(file.fileName, file);
+      });
+      this.refusals.delete(file.fileName);
+      logger.info(`Imported ${file.fileName}`);
+    } catch (error) {
+      this.refuseFile(file, error);
+    }
+  }
+
+  /** Parses a file, and returns the function that puts its content in force. */
+  private async readFile(fileName: string): Promise<(transaction: Transaction) => void> {
+    const { directory, fallbackLimitM, voyage, shipClock } = this.dependencies;
+    const filePath = path.join(directory, fileName);
+    if (/\.rtzp?$/i.test(fileName)) {
+      const route = parseRoute(await readVoyageFile(filePath), fallbackLimitM);
+      return transaction =>
+        voyage.updateState(transaction, shipClock(), state => applyRoute(state, route));
+    }
+    if (/\.(geo)?json$/i.test(fileName)) {
+      const objects = parseUserChart(await readVoyageFile(filePath));
+      return transaction => voyage.replaceChart(transaction, objects, shipClock());
+    }
+    throw new Error('Expected a route (.rtz, .rtzp) or a user chart (.geojson, .json)');
+  }
+
+  private refuseFile({ fileName, signature }: ListedFile, error: unknown): void {
+    const reason = getErrorMessage(error);
+    if (this.refusals.get(fileName)?.reason !== reason) {
+      this.dependencies.logger.warn(`Refused ${fileName}: ${reason}`);
+    }
+    this.refusals.set(fileName, { signature: isSystemError(error) ? null : signature, reason });
+  }
+
+  private forgetRemovedFiles(fileNames: Set<string>): Promise<void> {
+    const { store, importedFiles } = this.dependencies;
+    for (const fileName of this.refusals.keys()) {
+      if (!fileNames.has(fileName)) {
+        this.refusals.delete(fileName);
+      }
+    }
+    return store.runTransaction(transaction =>
+      importedFiles
+        .listValues()
+        .filter(({ fileName }) => !fileNames.has(fileName))
+        .forEach(({ fileName }) => importedFiles.edit(transaction).delete(fileName)),
+    );
+  }
+}

@@ -1,0 +1,52 @@
+import { XMLParser } from 'fast-xml-parser';
+import { SyntaxValidator } from 'fast-xml-validator';
+import { getErrorMessage } from '../errors';
+
+/** Keys are lower-case local names. Those of attributes start with `@`. */
+export type XmlElement = Record<string, unknown>;
+
+const MAX_NESTING_DEPTH = 50;
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '@',
+  removeNSPrefix: true,
+  parseTagValue: false,
+  // Also decodes numeric character references such as &#248;.
+  htmlEntities: true,
+  maxNestedTags: MAX_NESTING_DEPTH,
+  transformTagName: name => name.toLowerCase(),
+  transformAttributeName: name => name.toLowerCase(),
+});
+
+const isElement = (value: unknown): value is XmlElement =>
+  typeof value === 'object' && value !== null;
+
+/** The parser gives an element without attributes or children as a string. */
+const convertNode = (node: unknown): XmlElement => (isElement(node) ? node : {});
+
+/** The parser alone accepts a truncated document, so the syntax is validated first. */
+export const parseXml = (text: string): XmlElement => {
+  const xml = text.trim();
+  try {
+    SyntaxValidator.validate(xml);
+    return convertNode(parser.parse(xml));
+  } catch (cause) {
+    const location =
+      isElement(cause) && typeof cause.line === 'number' ? ` at line ${cause.line}` : '';
+    const reason = getErrorMessage(cause).replace(/\s+/g, ' ').slice(0, 200);
+    throw new Error(`Invalid or incomplete XML${location}: ${reason}`, { cause });
+  }
+};
+
+export const listChildren = (element: XmlElement | undefined, name: string): XmlElement[] =>
+  [element?.[name.toLowerCase()] ?? []].flat().map(convertNode);
+
+export const findChild = (element: XmlElement | undefined, name: string): XmlElement | undefined =>
+  listChildren(element, name)[0];
+
+/** An empty attribute reads as a missing one. */
+export const getAttribute = (element: XmlElement | undefined, name: string): string | undefined => {
+  const value = element?.[`@${name.toLowerCase()}`];
+  return typeof value === 'string' && value.trim() !== '' ? value.trim() : undefined;
+};

@@ -1,9 +1,10 @@
 import type { Coordinates } from '@headland/contract';
-import { startTransition, useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useMapCanvas } from './mapCanvas';
 import { BASE_MAP_COLORS, MAX_ZOOM } from './mapTheme';
-import type { MapCamera, MapLayer } from './scene';
+import { ScaleBar } from './ScaleBar';
+import type { MapCamera, MapLayer, MapViewport } from './scene';
 import { useMapCamera, type MapFocus } from './useMapCamera';
 import { useStableCallback } from './useStableCallback';
 import { buildScene } from './viewport/buildScene';
@@ -18,6 +19,8 @@ interface SceneMapProps {
   isInteractive?: boolean;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (press: MapPress) => void;
+  /** Renders controls that depend on what is in view. */
+  renderOverlay?: (viewport: MapViewport) => ReactNode;
 }
 
 /** Fills its parent with a map of `layers`, on the canvas that the entry point provides. */
@@ -29,6 +32,7 @@ export const SceneMap = ({
   isInteractive = true,
   onMarkerPress,
   onMapPress,
+  renderOverlay,
 }: SceneMapProps) => {
   const MapCanvas = useMapCanvas();
   const windowSize = useWindowDimensions();
@@ -39,8 +43,8 @@ export const SceneMap = ({
 
   const { camera, moveCamera, releaseFocus } = useMapCamera(focus, frame, MapCanvas.minZoom);
   const [reportedCamera, setReportedCamera] = useState<MapCamera>();
-  const visibleCamera = reportedCamera ?? camera;
-  const { membersByClusterId, ...scene } = buildScene(layers, { ...frame, camera: visibleCamera });
+  const viewport = { ...frame, camera: reportedCamera ?? camera };
+  const { membersByClusterId, ...scene } = buildScene(layers, viewport);
 
   const handleCameraChange = useCallback(
     (nextCamera: MapCamera) => startTransition(() => setReportedCamera(nextCamera)),
@@ -48,7 +52,7 @@ export const SceneMap = ({
   );
   const handleGestureStart = useStableCallback(releaseFocus);
   const handleMapPress = useStableCallback((point: Coordinates) =>
-    onMapPress?.({ point, zoom: visibleCamera.zoom }),
+    onMapPress?.({ point, zoom: viewport.camera.zoom }),
   );
   const handleMarkerPress = useStableCallback((markerId: string) => {
     const members = membersByClusterId.get(markerId);
@@ -80,6 +84,8 @@ export const SceneMap = ({
         onMarkerPress={handleMarkerPress}
         onMapPress={handleMapPress}
       />
+      <ScaleBar camera={viewport.camera} bottomInset={bottomInset} />
+      {renderOverlay?.(viewport)}
     </View>
   );
 };

@@ -12,3 +12,4 @@ export type * from './scene';
 export * from './SceneMap';
 export type { MapFocus } from './useMapCamera';
 export * from './viewport/findPressedPoint';
+export * from './viewport/listPointsOutOfView';

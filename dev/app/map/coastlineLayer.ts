@@ -1,4 +1,3 @@
-/// <reference types="vite/client" />
 import { geoMercator, geoPath, type GeoPermissibleObjects } from 'd3-geo';
 import { Bounds, GridLayer, type Coords } from 'leaflet';
 import { feature, mesh } from 'topojson-client';

@@ -1,0 +1,32 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../styles';
+import { AppText } from '../common';
+
+interface ReadoutColumnsProps {
+  /** Values by label, in order. */
+  readouts: Record<string, string>;
+}
+
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+
+export const ReadoutColumns = ({ readouts }: ReadoutColumnsProps) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.row, fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.wrapping]}>
+      {Object.entries(readouts).map(([label, value]) => (
+        <View key={label} accessible style={styles.column}>
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+          <AppText variant="label">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', columnGap: spacing.sm, rowGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
+  column: { flexGrow: 1, flexShrink: 1, minWidth: 62 },
+});

@@ -1,0 +1,87 @@
+import { UNKNOWN_VALUE } from '@headland/contract';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Badge, Button, Notice } from '../../components/common';
+import { FreshnessBadge } from '../../components/fleet/FreshnessBadge';
+import { SelectionHeader } from '../../components/map';
+import { usePreferences } from '../../hooks/useAccount';
+import { useAlertFlags, useVessel } from '../../hooks/useFleet';
+import { useNow } from '../../hooks/useNow';
+import { layout, spacing } from '../../styles';
+import { formatLaggingFixAge, formatLastDataAge, getFreshness } from '../../utils/freshness';
+import { formatAge, formatEta } from '../../utils/time';
+import type { ActiveRoute } from './useActiveRoute';
+
+interface VesselSummaryProps {
+  vesselId: string;
+  activeRoute: ActiveRoute;
+  onDetails: () => void;
+  onClose: () => void;
+}
+
+/** A null `value` leaves the row out. */
+const SummaryRow = ({ label, value }: { label: string; value: string | null }) =>
+  value !== null && (
+    <View accessible style={layout.row}>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+      <AppText variant="label" align="right" numberOfLines={2} style={layout.fill}>
+        {value}
+      </AppText>
+    </View>
+  );
+
+export const VesselSummary = ({
+  vesselId,
+  activeRoute,
+  onDetails,
+  onClose,
+}: VesselSummaryProps) => {
+  const vessel = useVessel(vesselId);
+  const { emergency, isOffRoute } = useAlertFlags(vesselId);
+  const { timeMode } = usePreferences();
+  const nowMs = useNow();
+  if (!vessel) {
+    return null;
+  }
+  const { name, voyage, lastReceivedAt, position, trustedPosition } = vessel;
+  const freshness = getFreshness(lastReceivedAt, nowMs);
+  const isRouteMissing =
+    activeRoute.status === 'failed' && voyage?.active && voyage.routeId !== null;
+
+  return (
+    <>
+      <SelectionHeader title={name} onClose={onClose} />
+      <View style={[layout.wrappingRow, styles.badges]}>
+        {emergency === 'open' && <Badge label="Emergency" fill="error" />}
+        {emergency === 'acknowledged' && <Badge label="Emergency not cleared" fill="warning" />}
+        {isOffRoute && <Badge label="Off route" fill="warning" />}
+        {position?.suspect && <Badge label="Position suspect" fill="suspect" />}
+        {lastReceivedAt && <FreshnessBadge freshness={freshness} />}
+        {!position && <Badge label="No position" fill="border" />}
+        {voyage?.active === false && <Badge label="Arrived" fill="border" />}
+      </View>
+      <SummaryRow label="Destination" value={voyage?.destination || UNKNOWN_VALUE} />
+      <SummaryRow label="ETA" value={formatEta(voyage, nowMs, timeMode)} />
+      <SummaryRow label="Last data" value={formatLastDataAge(lastReceivedAt, nowMs)} />
+      <SummaryRow label="Last fix" value={formatLaggingFixAge(vessel, nowMs)} />
+      <SummaryRow
+        label="Last trusted fix"
+        value={trustedPosition && formatAge(trustedPosition.at, nowMs)}
+      />
+      <Button label="Details" onPress={onDetails} style={styles.details} />
+      {isRouteMissing && (
+        <Notice
+          tone="warning"
+          message="Could not load the route."
+          action={{ label: 'Try again', onPress: activeRoute.retry }}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  badges: { marginTop: -spacing.xs, marginBottom: spacing.xxs },
+  details: { marginTop: spacing.xxs },
+});

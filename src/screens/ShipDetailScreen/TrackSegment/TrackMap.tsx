@@ -1,0 +1,83 @@
+import type { Vessel } from '@headland/contract';
+import { useMemo } from 'react';
+import { useAlertFlags } from '../../../hooks/useFleet';
+import { useNow } from '../../../hooks/useNow';
+import {
+  buildAisLayer,
+  buildChartLayer,
+  buildCorridorLayer,
+  buildOwnVesselLayer,
+  buildRouteLayer,
+  buildSelectedFixLayer,
+  buildTrackLayer,
+  findPressedPoint,
+  listVesselFixes,
+  SceneMap,
+  type MapLayer,
+  type MapPress,
+} from '../../../map';
+import { sizes, spacing } from '../../../styles';
+import type { TrackData } from './useTrackData';
+import type { TrackView } from './useTrackView';
+
+interface TrackMapProps {
+  vessel: Vessel;
+  data: TrackData;
+  view: TrackView;
+}
+
+const FIT_MAX_ZOOM = 11;
+
+export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
+  const { position } = vessel;
+  const { track, targets, route, chartObjects } = data;
+  const { visibility, selection } = view;
+  const { emergency } = useAlertFlags(vessel.id);
+  const nowMs = useNow();
+
+  const trackLayer = useMemo(() => buildTrackLayer(track), [track]);
+  const chartLayer = useMemo(() => buildChartLayer(chartObjects ?? []), [chartObjects]);
+  const routeLayer = useMemo(
+    (): MapLayer => (route ? { ...buildCorridorLayer(route), ...buildRouteLayer(route) } : {}),
+    [route],
+  );
+  const aisLayer = useMemo(
+    () => (position ? buildAisLayer(targets, position, selection.mmsi) : {}),
+    [targets, position, selection.mmsi],
+  );
+  const layers = [
+    visibility.route ? routeLayer : {},
+    visibility.chart ? chartLayer : {},
+    visibility.track ? trackLayer : {},
+    visibility.ais ? aisLayer : {},
+    selection.fix ? buildSelectedFixLayer(selection.fix) : {},
+    buildOwnVesselLayer(vessel, emergency, nowMs),
+  ];
+
+  const fixes = listVesselFixes(vessel);
+  const subjectPoints = { track, vessel: targets, route: routeLayer.lines?.[0]?.points ?? [] };
+  const focus = {
+    requestId: view.cameraRequestId,
+    points: [...fixes, ...subjectPoints[position ? view.cameraSubject : 'route']],
+    maxZoom: FIT_MAX_ZOOM,
+    fallbackCenter: fixes[0],
+  };
+
+  const handleMarkerPress = (markerId: string) =>
+    markerId === vessel.id ? view.showSubject('vessel') : view.setSelection({ mmsi: markerId });
+
+  const handleMapPress = (press: MapPress) => {
+    const fix = visibility.track && findPressedPoint(track, press);
+    view.setSelection(fix ? { fix } : {});
+  };
+
+  return (
+    <SceneMap
+      layers={layers}
+      focus={focus}
+      topInset={spacing.xs + sizes.disc}
+      onMarkerPress={handleMarkerPress}
+      onMapPress={handleMapPress}
+    />
+  );
+};

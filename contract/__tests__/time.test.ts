@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { DateSchema, TimestampInputSchema } from '../src';
+
+test.each([
+  '2027-01-08T03:00:00Z',
+  '2027-01-08T03:00Z',
+  '2027-01-08t03:00:00z',
+  '2027-01-08 03:00:00Z',
+  '2027-01-08T03:00:00.000000Z',
+  '2027-01-08T12:00:00+09:00',
+  '2027-01-08T12:00:00+0900',
+  '2027-01-08T12:00:00+09',
+  '2027-01-07T23:30:00-03:30',
+])('normalizes %s to UTC', text => {
+  expect(v.parse(TimestampInputSchema, text)).toBe('2027-01-08T03:00:00.000Z');
+});
+
+test('reads a short fraction as tenths of a second', () => {
+  expect(v.parse(TimestampInputSchema, '2027-01-08T03:00:00,5Z')).toBe('2027-01-08T03:00:00.500Z');
+});
+
+test.each([
+  '2027-01-08T03:00:00',
+  '2027-02-30T03:00:00Z',
+  '2027-13-01T03:00:00Z',
+  '2027-01-08T25:00:00Z',
+  '0000-01-01T00:00:00Z',
+  '08/01/2027 03:00',
+])('rejects %s and names the expected form', text => {
+  expect(() => v.parse(TimestampInputSchema, text)).toThrow('ISO 8601 time with an offset');
+});
+
+test('accepts 29 February only in a leap year', () => {
+  expect(v.is(DateSchema, '2028-02-29')).toBe(true);
+  expect(v.is(DateSchema, '2027-02-29')).toBe(false);
+});

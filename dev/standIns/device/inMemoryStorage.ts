@@ -2,6 +2,8 @@ import type { KeyValueStorage } from '../../../src/services';
 
 export class InMemoryStorage implements KeyValueStorage {
   readonly entries = new Map<string, string>();
+  /** While true, every write is refused. */
+  isFull = false;
 
   getAllKeys(): Promise<string[]> {
     return Promise.resolve([...this.entries.keys()]);
@@ -14,6 +16,9 @@ export class InMemoryStorage implements KeyValueStorage {
   }
 
   setMany(entries: Record<string, string>): Promise<void> {
+    if (this.isFull) {
+      return Promise.reject(new Error('The storage is full'));
+    }
     Object.entries(entries).forEach(([key, value]) => this.entries.set(key, value));
     return Promise.resolve();
   }

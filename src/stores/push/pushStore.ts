@@ -11,7 +11,7 @@ const PromptStageSchema = v.picklist(['unexplained', 'postponed', 'requested']);
 type PromptStage = v.InferOutput<typeof PromptStageSchema>;
 
 export interface PushState {
-  /** Null until the system has been asked. */
+  /** Null while the system has not answered. */
   access: NotificationAccess | null;
   /** How far the user has been led toward the system's permission prompt. */
   promptStage: PromptStage;
@@ -74,8 +74,10 @@ export const createPushStore = (
       registration: 'unknown',
       syncRegistration,
 
-      hydrate: async () =>
-        set({ promptStage: (await cache.read(PROMPT_ENTRY, PromptStageSchema)) ?? 'unexplained' }),
+      hydrate: async () => {
+        const promptStage = (await cache.read(PROMPT_ENTRY, PromptStageSchema)) ?? 'unexplained';
+        set({ promptStage, access: await notifier.getAccess().catch(() => null) });
+      },
 
       requestPermission: async () => {
         setPromptStage('requested');

@@ -1,4 +1,5 @@
-import type { Alert, AlertEvent, AlertStatusFilter, User } from '@headland/contract';
+import type { Alert, AlertEvent, User } from '@headland/contract';
+import { compareAlerts, matchesAlertFilter } from '../../../src/utils/alertList';
 import { buildAlertEvent, formatNow } from '../../fixtures';
 import { getById, listMemberVessels, selectPage } from './queries';
 import type { HandlerContext, RouteHandlers } from './routeHandler';
@@ -6,13 +7,8 @@ import type { ServerData } from './serverData';
 
 const listMemberAlerts = ({ data, getCaller }: HandlerContext): Alert[] => {
   const vesselIds = new Set(listMemberVessels(data, getCaller()).map(({ id }) => id));
-  return data.alerts
-    .filter(alert => vesselIds.has(alert.vesselId))
-    .sort((a, b) => b.receivedAt.localeCompare(a.receivedAt));
+  return data.alerts.filter(alert => vesselIds.has(alert.vesselId)).sort(compareAlerts);
 };
-
-const matchesStatus = (alert: Alert, status: AlertStatusFilter): boolean =>
-  status === 'active' ? alert.status !== 'cleared' : alert.status === status;
 
 const buildAlertResponse = (data: ServerData, alert: Alert) => {
   const buildEvents = (
@@ -58,12 +54,7 @@ export const applyClear = (alert: Alert, at = formatNow()): void => {
 export const alertHandlers = {
   listAlerts: ({ query }, context) => {
     const alerts = listMemberAlerts(context);
-    const matches = alerts.filter(
-      alert =>
-        (!query.vesselId || alert.vesselId === query.vesselId) &&
-        (!query.type || alert.type === query.type) &&
-        (!query.status || matchesStatus(alert, query.status)),
-    );
+    const matches = alerts.filter(alert => matchesAlertFilter(alert, query));
     const { rows, next } = selectPage(matches, query);
     return {
       alerts: rows,

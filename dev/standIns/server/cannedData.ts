@@ -92,7 +92,7 @@ const addSilentAlert = (data: ServerData, vessel: Vessel) => {
     buildAlert(vessel, {
       type: 'silent',
       severity: 'warning',
-      text: `No data for ${DEFAULT_SILENCE_LIMIT_HOURS} h`,
+      text: `No data received for over ${DEFAULT_SILENCE_LIMIT_HOURS} h.`,
       raisedAt: formatTimestamp(raisedMs),
     }),
   );

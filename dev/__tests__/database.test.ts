@@ -1,21 +1,11 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { createTemporaryDatabase, ensureDatabase } from '../database';
+import { createTemporaryDatabase, ensureDatabase, runQuery } from '../database';
 import { buildMaintenanceUrl } from '../database/maintenanceConnection';
 
 const readConnectionSettings = env => {
   const { host, port, user, password, database } = new pg.Client(buildMaintenanceUrl(env).href);
   return { host, port, user, password, database };
-};
-
-const runQuery = async (url, sql) => {
-  const client = new pg.Client(url);
-  try {
-    await client.connect();
-    return (await client.query(sql)).rows;
-  } finally {
-    await client.end();
-  }
 };
 
 describe('buildMaintenanceUrl', () => {

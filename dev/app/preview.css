@@ -18,18 +18,16 @@
   src: url('../../assets/fonts/Roboto-Bold.ttf');
 }
 
-html {
-  display: flex;
+html,
+body {
   height: 100%;
 }
 
 body {
   display: flex;
   flex-direction: column;
-  width: 100%;
   margin: 0;
   overflow: hidden;
-  background: #fff;
 }
 
 #root {
@@ -38,18 +36,16 @@ body {
   min-height: 0;
 }
 
-/* A window wider than a tablet shows a phone. Containment keeps the app's dialogs inside it. */
-@media (min-width: 1025px) and (pointer: fine) {
-  html {
-    background: #dfe6ee;
-  }
+body:has(> .phone-frame) {
+  background: #dfe6ee;
+}
 
-  body {
-    width: 390px;
-    height: min(844px, 100% - 32px);
-    margin: auto;
-    border-radius: 16px;
-    box-shadow: 0 0 0 8px #1c1c1e;
-    contain: strict;
-  }
+.phone-frame {
+  width: min(390px, 100%);
+  height: min(844px, 100% - 32px);
+  margin: auto;
+  border: 0;
+  border-radius: 16px;
+  background: #fff;
+  box-shadow: 0 0 0 8px #1c1c1e;
 }

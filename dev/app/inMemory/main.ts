@@ -5,19 +5,21 @@ import { browserSecrets } from '../device/browserSecrets';
 import { browserSystemSheets } from '../device/browserSystemSheets';
 import { renderPreview } from '../renderPreview';
 
-// As on iOS, the app shows notifications itself, since the fake socket has no push counterpart.
-const { services, fleet, setOffline } = createStandIns({
-  platform: 'ios',
-  notifier: new BrowserNotifier(),
-});
+renderPreview(() => {
+  // As on iOS, the app shows notifications itself, since the fake socket has no push counterpart.
+  const { services, fleet, setOffline } = createStandIns({
+    platform: 'ios',
+    notifier: new BrowserNotifier(),
+  });
 
-fleet.startTimers();
-window.addEventListener('offline', () => setOffline(true));
-window.addEventListener('online', () => setOffline(false));
+  fleet.startTimers();
+  window.addEventListener('offline', () => setOffline(true));
+  window.addEventListener('online', () => setOffline(false));
 
-renderPreview({
-  ...services,
-  storage: createDeviceStorage(),
-  secrets: browserSecrets,
-  systemSheets: browserSystemSheets,
+  return {
+    ...services,
+    storage: createDeviceStorage(),
+    secrets: browserSecrets,
+    systemSheets: browserSystemSheets,
+  };
 });

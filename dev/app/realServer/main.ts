@@ -8,21 +8,23 @@ import { browserSecrets } from '../device/browserSecrets';
 import { browserSystemSheets } from '../device/browserSystemSheets';
 import { renderPreview } from '../renderPreview';
 
-// The preview's own origin proxies the server.
-const serverUrl = window.location.origin;
-const notifier = new BrowserNotifier();
+renderPreview(() => {
+  // The preview's own origin proxies the server.
+  const serverUrl = window.location.origin;
+  const notifier = new BrowserNotifier();
 
-renderPreview({
-  api: createAxiosApiClient(serverUrl),
-  openLiveSocket: createWebSocketOpener(serverUrl),
-  storage: createDeviceStorage(),
-  secrets: browserSecrets,
-  network: createNetInfoMonitor(serverUrl),
-  notifier,
-  pushTransport: new BrowserPushTransport(
-    serverUrl,
+  return {
+    api: createAxiosApiClient(serverUrl),
+    openLiveSocket: createWebSocketOpener(serverUrl),
+    storage: createDeviceStorage(),
+    secrets: browserSecrets,
+    network: createNetInfoMonitor(serverUrl),
     notifier,
-    createDeviceStorage('headland-push'),
-  ),
-  systemSheets: browserSystemSheets,
+    pushTransport: new BrowserPushTransport(
+      serverUrl,
+      notifier,
+      createDeviceStorage('headland-push'),
+    ),
+    systemSheets: browserSystemSheets,
+  };
 });

@@ -5,3 +5,4 @@ export * from './nearestLeg';
 export * from './rhumbLine';
 export * from './routeLegs';
 export * from './track';
+export * from './units';

@@ -1,0 +1,4 @@
+export * from './clients';
+export * from './records';
+export * from './testBed';
+export * from './waitUntil';

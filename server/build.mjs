@@ -1,0 +1,26 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+const outputDirectory = join(import.meta.dirname, 'dist');
+
+await rm(outputDirectory, { recursive: true, force: true });
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ['src/main.ts'],
+  outdir: outputDirectory,
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  // Each dynamic import becomes a file, so that a command loads only what it runs.
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  // Optional dependencies of pg and of graphile-worker's config loader, which are never loaded.
+  external: ['pg-native', 'typescript'],
+  // The bundled CommonJS packages require Node's own modules.
+  banner: {
+    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
+  },
+  logLevel: 'warning',
+});

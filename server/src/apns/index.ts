@@ -1,0 +1,1 @@
+export { startApnsWorker, type ApnsWorker } from './apnsWorker';

@@ -1,0 +1,3 @@
+export { createChatHandlers } from './chatRoutes';
+export { findMessage, listMessagesInRange, listUndeliveredMessages } from './messageQueries';
+export { confirmDelivery, storeShipMessage, storeShoreMessage } from './messages';

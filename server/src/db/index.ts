@@ -1,0 +1,5 @@
+export * from './connection';
+export * from './errors';
+export * from './expressions';
+export * from './migrate';
+export type * from './tables';

@@ -1,0 +1,3 @@
+export * from './eventBus';
+export * from './eventListener';
+export type * from './serverEvent';

@@ -1,0 +1,3 @@
+export * from './exportedFile';
+export * from './markup';
+export * from './trackExport';

@@ -1,0 +1,72 @@
+import { DAY_MS, formatTimestamp, SECOND_MS, type WeatherSample } from '@headland/contract';
+import { sql, type Expression } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { formatSqlTimestamp, type Database } from '../db';
+import type { TimeRange } from './trackQueries';
+
+/** One sample in five minutes over 24 hours. */
+const MAX_TREND_SAMPLES = 288;
+
+const selectWeather = (db: Database, vesselId: string | Expression<string>) =>
+  db
+    .selectFrom('weatherSamples as samples')
+    .select(({ ref }) =>
+      jsonBuildObject({
+        at: formatSqlTimestamp('samples.at'),
+        windKn: ref('windKn'),
+        windDirDeg: ref('windDirDeg'),
+        waveM: ref('waveM'),
+        swellM: ref('swellM'),
+        currentKn: ref('currentKn'),
+        currentDirDeg: ref('currentDirDeg'),
+      }).as('sample'),
+    )
+    .where('samples.vesselId', '=', vesselId);
+
+export const selectNewestWeather = (db: Database, vesselId: string | Expression<string>) =>
+  selectWeather(db, vesselId).orderBy('samples.at', 'desc').limit(1);
+
+/**
+ * Lists the samples after `from`, oldest first. Over `maxCount`, it keeps one real sample from each
+ * of `maxCount` intervals: the one at `until`, or one with a wave height, or the strongest wind.
+ */
+export const listWeatherSamples = async (
+  db: Database,
+  vesselId: string,
+  { from, until }: TimeRange,
+  maxCount: number,
+): Promise<WeatherSample[]> => {
+  const query = selectWeather(db, vesselId)
+    .where('samples.at', '>', from)
+    .where('samples.at', '<=', until);
+  const rows = await query
+    .orderBy('samples.at')
+    .limit(maxCount + 1)
+    .execute();
+  if (rows.length <= maxCount) {
+    return rows.map(row => row.sample);
+  }
+  const untilSeconds = Date.parse(until) / SECOND_MS;
+  const intervalSeconds = (Date.parse(until) - Date.parse(from)) / SECOND_MS / maxCount;
+  // Literals, because DISTINCT ON and ORDER BY must hold the identical expression.
+  const intervalIndex = sql`floor((${sql.lit(untilSeconds)} - extract(epoch from samples.at)) / ${sql.lit(intervalSeconds)})`;
+  const thinnedRows = await query
+    .distinctOn(intervalIndex)
+    .orderBy(intervalIndex, 'desc')
+    .orderBy(sql`samples.at = ${until}`, 'desc')
+    .orderBy(sql`wave_m is null`)
+    .orderBy('windKn', order => order.desc().nullsLast())
+    .orderBy('samples.at', 'desc')
+    .execute();
+  return thinnedRows.map(row => row.sample);
+};
+
+export const listWeatherTrend = async (db: Database, vesselId: string) => {
+  const newest = await selectNewestWeather(db, vesselId).executeTakeFirst();
+  if (!newest) {
+    return [];
+  }
+  const until = newest.sample.at;
+  const range = { from: formatTimestamp(Date.parse(until) - DAY_MS), until };
+  return listWeatherSamples(db, vesselId, range, MAX_TREND_SAMPLES);
+};

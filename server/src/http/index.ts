@@ -1,0 +1,2 @@
+export { buildApp } from './buildApp';
+export type { RouteHandlers } from './routeHandlers';

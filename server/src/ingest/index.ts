@@ -1,0 +1,2 @@
+export type { Entry } from './batch';
+export { IngestPipeline } from './ingestPipeline';

@@ -1,0 +1,87 @@
+import { sql, type Insertable } from 'kysely';
+import { isAccountUsable, isNotificationEnabled } from '../accounts';
+import type { Context } from '../core';
+import type { Database, PushSubject, Tables } from '../db';
+
+type PushContext = Omit<Context, 'events'>;
+
+/** Selects the devices that can be reached and whose account may use the service. */
+export const selectReachableDevices = ({ db, clock, isApnsEnabled }: PushContext) =>
+  db
+    .selectFrom('pushDevices as devices')
+    .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .where(isAccountUsable(clock))
+    .where('devices.platform', 'in', isApnsEnabled ? ['android', 'ios'] : ['android']);
+
+/** Selects the devices that may get `subject`. It is asked at queueing and again at sending. */
+export const selectRecipients = (context: PushContext, subject: PushSubject) => {
+  const devices = selectReachableDevices(context).select('devices.id');
+  if (subject.kind === 'test') {
+    return devices;
+  }
+  const memberIds = context.db
+    .selectFrom('fleetMemberships')
+    .select('userId')
+    .where('vesselId', '=', subject.vesselId);
+  const memberDevices = devices.where('users.id', 'in', memberIds);
+  switch (subject.kind) {
+    case 'alert':
+      return memberDevices.where(isNotificationEnabled(subject.alertType));
+    case 'withdraw':
+      // An iPhone sounds once, so there is nothing to stop.
+      return memberDevices.where('devices.platform', '=', 'android');
+    case 'chat':
+      return memberDevices;
+  }
+};
+
+/** Counts the members whom an emergency would notify, by vessel id. */
+export const countNotifiableMembers = async (context: PushContext, orgId: string) => {
+  const notifiableUserIds = selectReachableDevices(context)
+    .select('users.id')
+    .where('users.orgId', '=', orgId)
+    .where(isNotificationEnabled('emergency'));
+  const rows = await context.db
+    .selectFrom('fleetMemberships')
+    .select(({ fn }) => ['vesselId', fn.countAll<number>().as('memberCount')])
+    .where('userId', 'in', notifiableUserIds)
+    .groupBy('vesselId')
+    .execute();
+  return new Map(rows.map(({ vesselId, memberCount }) => [vesselId, memberCount]));
+};
+
+/**
+ * Registers a session's device. A repeated registration keeps the waiting deliveries, and an APNs
+ * token leaves any other session that held it.
+ */
+export const upsertDevice = async (
+  db: Database,
+  device: Required<Omit<Insertable<Tables['pushDevices']>, 'id'>>,
+) => {
+  await db
+    .deleteFrom('pushDevices')
+    .where('apnsToken', '=', device.apnsToken)
+    .where('sessionId', '<>', device.sessionId)
+    .execute();
+  await db
+    .insertInto('pushDevices')
+    .values(device)
+    .onConflict(conflict => conflict.column('sessionId').doUpdateSet(device))
+    .execute();
+};
+
+export const deleteDevice = async (db: Database, apnsToken: string): Promise<void> => {
+  await db.deleteFrom('pushDevices').where('apnsToken', '=', apnsToken).execute();
+};
+
+/** Returns the devices that exist, by credential hash. */
+export const findDevices = async (db: Database, credentialHashes: string[]) => {
+  const devices = await db
+    .selectFrom('pushDevices as devices')
+    .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+    .select(['devices.id', 'credentialHash', 'tokenHash'])
+    .where('credentialHash', '=', sql<string>`any(${credentialHashes})`)
+    .execute();
+  return new Map(devices.map(device => [device.credentialHash, device]));
+};

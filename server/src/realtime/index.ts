@@ -1,0 +1,1 @@
+export { createLiveEndpoint } from './liveEndpoint';

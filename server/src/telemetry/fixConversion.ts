@@ -1,0 +1,31 @@
+import type { Position } from '@headland/contract';
+import type { Fix } from './positionTrust';
+
+export const toFix = ({ at, lat, lon, sogKn, cogDeg, headingDeg, suspect }: Position): Fix => ({
+  at,
+  atMs: Date.parse(at),
+  lat,
+  lon,
+  sogKn,
+  cogDeg,
+  headingDeg,
+  suspect,
+});
+
+export const toPosition = ({
+  at,
+  lat,
+  lon,
+  sogKn,
+  cogDeg,
+  headingDeg,
+  suspect,
+}: Fix): Position => ({
+  at,
+  lat,
+  lon,
+  sogKn,
+  cogDeg,
+  headingDeg,
+  suspect,
+});

@@ -1,0 +1,2 @@
+export { writeTelemetry } from './writeTelemetry';
+export type { TelemetryRecord } from './vesselWrite';

@@ -1,0 +1,3 @@
+export { authenticateUnit } from './unitQueries';
+export { createUplinkEndpoint } from './uplinkEndpoint';
+export { createUplinkHandlers } from './uplinkRoutes';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@headland/contract';
+import { MINUTE_MS, sanitizeText } from '@headland/contract';
 import type { AlertListObservation, AlertObservation } from '../feed/observations';
 import type { AlertIdentity } from '../sentences';
 import type { AlertContext, AlertDefinition, AlertRegister } from './alertRegister';
@@ -7,7 +7,7 @@ import type { AlertContext, AlertDefinition, AlertRegister } from './alertRegist
 const MAX_CLOCK_LEAD_MS = MINUTE_MS;
 
 const buildAlertCode = (source: string, { mnemonic, alertId, instance }: AlertIdentity): string =>
-  [source, mnemonic, alertId, instance].join(':');
+  sanitizeText([source, mnemonic, alertId, instance].join(':'));
 
 const buildFallbackText = (source: string, { mnemonic, alertId }: AlertIdentity): string =>
   `Alert ${`${mnemonic} ${alertId}`.trim()} from ${source}`;

@@ -95,7 +95,7 @@ export class OwnShip {
         ? findNearestTimeMs(0, SECOND_MS, referenceMs)
         : findNearestTimeMs(second * SECOND_MS, MINUTE_MS, referenceMs);
     if (headingDeg !== null) {
-      this.offerHeading(source, HEADING_RANKS.ownAis, headingDeg);
+      this.offerHeading(source, HEADING_RANKS.ownAis, headingDeg, atMs);
     }
     const report = { source, lat, lon, hasDate: false, motion: position };
     this.latestAisFix = this.offerFix(report, FIX_RANKS.ownAis, atMs);
@@ -136,8 +136,12 @@ export class OwnShip {
     this.assembler.flushFix();
   }
 
-  private offerHeading(source: string, rank: number, value: number | null): void {
-    const atMs = this.shipClock.getTimeMs();
+  private offerHeading(
+    source: string,
+    rank: number,
+    value: number | null,
+    atMs = this.shipClock.getTimeMs(),
+  ): void {
     if (this.heading.offerSample({ source: `${source}/${rank}`, rank, atMs, value })) {
       this.assembler.addHeading(value);
     }

@@ -17,15 +17,21 @@ const isSameReceiver = (first: Fix, second: Fix): boolean =>
 export class ReceiverSelector {
   private latestFix: Fix | null = null;
   private standbyFixes: Fix[] = [];
-  /** Sources that have reported between two fixes of the selected receiver. */
+  /** The shortest time between two fixes of the selected receiver. */
+  private cycleMs = Infinity;
+  /** Sources that have reported alongside the selected receiver. */
   private readonly concurrentSources = new BoundedMap<string, true>(MAX_RECEIVERS);
 
   /** Returns the fixes that join the track. */
   selectFixes(fix: Fix): Fix[] {
     const { latestFix } = this;
-    if (!latestFix || isSameReceiver(fix, latestFix) || fix.rank < latestFix.rank) {
+    if (!latestFix || fix.rank < latestFix.rank) {
       this.selectReceiver(fix);
       return [fix];
+    }
+    if (isSameReceiver(fix, latestFix)) {
+      this.latestFix = fix;
+      return [...this.takeGapFixes(latestFix.atMs, fix.atMs), fix];
     }
     this.standbyFixes.push(fix);
     const firstFix = this.standbyFixes.find(standby => isSameReceiver(standby, fix)) ?? fix;
@@ -34,6 +40,7 @@ export class ReceiverSelector {
       return [];
     }
     const fixes = this.standbyFixes.filter(standby => isSameReceiver(standby, fix));
+    this.concurrentSources.set(latestFix.source, true);
     this.selectReceiver(fix);
     return fixes;
   }
@@ -46,11 +53,27 @@ export class ReceiverSelector {
       .filter(fix => !this.concurrentSources.has(fix.source) || fix.atMs >= timeoutAtMs);
   }
 
+  /**
+   * A receiver may change its talker id with the satellites in use. Its fixes then fall in the
+   * cycles that the selected id skips, whereas a second receiver also reports alongside it.
+   */
+  private takeGapFixes(startMs: number, endMs: number): Fix[] {
+    const fixes = this.standbyFixes.splice(0);
+    const isCycleSkipped = endMs - startMs >= 1.5 * this.cycleMs;
+    if (endMs > startMs) {
+      this.cycleMs = Math.min(this.cycleMs, endMs - startMs);
+    }
+    for (const { source, atMs } of fixes) {
+      if (!isCycleSkipped || atMs <= startMs || atMs >= endMs) {
+        this.concurrentSources.set(source, true);
+      }
+    }
+    return fixes.filter(({ source }) => !this.concurrentSources.has(source));
+  }
+
   private selectReceiver(fix: Fix): void {
     this.latestFix = fix;
-    for (const { source } of this.standbyFixes) {
-      this.concurrentSources.set(source, true);
-    }
+    this.cycleMs = Infinity;
     this.standbyFixes = [];
   }
 }

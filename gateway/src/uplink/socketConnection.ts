@@ -12,17 +12,18 @@ import { KeyRefusedError, serializeBatch, type Connect, type Connection } from '
 import type { UplinkEndpoint } from './endpoint';
 import { postBatch } from './postBatch';
 
-export interface SocketTimeouts {
+interface SocketTimeouts {
+  handshakeMs: number;
   /** Silence from the server after which the gateway sends a ping. */
   idleMs: number;
-  /** How long a handshake or a ping may go unanswered. */
-  responseMs: number;
+  pongMs: number;
   ackMs: number;
 }
 
 const DEFAULT_TIMEOUTS: SocketTimeouts = {
+  handshakeMs: 30 * SECOND_MS,
   idleMs: 30 * SECOND_MS,
-  responseMs: 30 * SECOND_MS,
+  pongMs: 30 * SECOND_MS,
   ackMs: 90 * SECOND_MS,
 };
 
@@ -81,10 +82,10 @@ class SocketConnection implements Connection {
 
   /** Pings only when the server is silent, since acks already prove the link. */
   private startHeartbeat(): void {
-    const { idleMs, responseMs } = this.timeouts;
+    const { idleMs, pongMs } = this.timeouts;
     const timers = [
       setTimeout(() => this.socket.ping(), idleMs),
-      setTimeout(() => this.close(new Error('Heartbeat timed out')), idleMs + responseMs),
+      setTimeout(() => this.close(new Error('Heartbeat timed out')), idleMs + pongMs),
     ];
     for (const event of ['message', 'ping', 'pong']) {
       this.socket.on(event, () => timers.forEach(timer => timer.refresh()));
@@ -110,7 +111,7 @@ export const createSocketConnector =
   async (onChatMessage, signal) => {
     const socket = new WebSocket(endpoint.url.href, {
       headers: endpoint.headers,
-      handshakeTimeout: timeouts.responseMs,
+      handshakeTimeout: timeouts.handshakeMs,
       maxPayload: MAX_DOWNLINK_FRAME_BYTES,
       perMessageDeflate: { threshold: 0, zlibDeflateOptions: { level: 9 } },
     });

@@ -9,6 +9,7 @@ export const PasscodeScreen = ({ onUnlock }: { onUnlock: () => void }) => {
   );
   return (
     <main class="passcode-screen">
+      <img src="/icon.svg" alt="" width={96} height={96} />
       <h1>Headland Bridge</h1>
       <p>The ship’s link to its managers ashore</p>
       <form class="card stack" {...formProps}>

@@ -163,6 +163,11 @@ dd,
   text-align: center;
 }
 
+.passcode-screen img {
+  justify-self: center;
+  border-radius: 20px;
+}
+
 .passcode-screen h1 {
   font-size: 2rem;
 }

@@ -1,0 +1,68 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { PassThrough } from 'node:stream';
+import { startGateway, type GatewayOptions } from '../../src';
+import type { BridgeState } from '../../src/bridge/bridgeState';
+import { addCleanup, createTemporaryDirectory, waitUntil } from './lifecycle';
+import { startShorePeer } from './shorePeer';
+
+export const createBridgeClient = (bridgeUrl: string) => {
+  const getState = async (): Promise<BridgeState> => (await fetch(`${bridgeUrl}/api/state`)).json();
+  const postJson = (route: string, body: unknown) =>
+    fetch(`${bridgeUrl}/api/${route}`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+  return {
+    getState,
+    postJson,
+    sendCommand: (name: string, body = {}) => postJson(`commands/${name}`, body),
+    waitForState: (isExpected: (state: BridgeState) => unknown) =>
+      waitUntil(async () => {
+        const state = await getState();
+        return isExpected(state) ? state : null;
+      }),
+  };
+};
+
+/** Starts a gateway in this process that reads the lines which the test writes. */
+export const startTestGateway = async (
+  shore: { url: string; unitKey: string },
+  options: Partial<GatewayOptions> = {},
+) => {
+  const stdin = new PassThrough();
+  const dataDirectory = options.dataDirectory ?? (await createTemporaryDirectory());
+  const gateway = await startGateway({
+    serverUrl: shore.url,
+    unitKey: shore.unitKey,
+    inputs: ['-'],
+    bridgePort: 0,
+    stdin,
+    dataDirectory,
+    ...options,
+  });
+  addCleanup(gateway.close);
+  return {
+    ...gateway,
+    ...createBridgeClient(gateway.bridgeUrl),
+    dataDirectory,
+    stdin,
+    writeLines: (lines: string[]) => stdin.write(`${lines.join('\r\n')}\r\n`),
+    saveFile: (fileName: string, content: string) =>
+      writeFile(path.join(dataDirectory, 'voyage', fileName), content),
+  };
+};
+
+export const startGatewayWithPeer = async (options: Partial<GatewayOptions> = {}) => {
+  const shore = await startShorePeer();
+  return { shore, gateway: await startTestGateway(shore, options) };
+};
+
+export const restartGateway = async (
+  shore: { url: string; unitKey: string },
+  gateway: Awaited<ReturnType<typeof startTestGateway>>,
+) => {
+  await gateway.close();
+  return startTestGateway(shore, { dataDirectory: gateway.dataDirectory });
+};

@@ -201,32 +201,25 @@ describe('outage', () => {
 });
 
 describe.each(Object.values(CLOSE_CODES))('close code %i', closeCode => {
-  test('is retried at first, since the app may be replacing the credential', async () => {
-    await emitDisconnected({ closeCode, downtimeMs: 0 });
-
-    expect(pushSocket.scheduleReconnect).toHaveBeenCalled();
-    expect(getDisplayedIds()).toEqual([]);
-  });
-
-  test('stops the service when it persists', async () => {
-    await emitDisconnected({ closeCode, downtimeMs: 20_000 });
+  test('stops the service', async () => {
+    await emitDisconnected({ closeCode });
 
     expect(pushSocket.storedOptions).toBeNull();
   });
 
-  test('replaces the shown alerts with a warning when it persists', async () => {
+  test('replaces the shown alerts with a warning', async () => {
     await emitMessage(buildPushText('1'));
 
-    await emitDisconnected({ closeCode, downtimeMs: 20_000 });
+    await emitDisconnected({ closeCode });
 
     expect(getDisplayedIds()).toEqual([WARNING_ID]);
-    expect(getDisplayedNotification(WARNING_ID).body).toContain('no longer accepts');
+    expect(getDisplayedNotification(WARNING_ID).body).toContain('signed out');
   });
 
   test('does not stop a newer registration', async () => {
     await transport.start('second-credential');
 
-    await emitDisconnected({ closeCode, downtimeMs: 20_000 });
+    await emitDisconnected({ closeCode });
 
     expect(pushSocket.storedOptions.credential).toBe('second-credential');
   });

@@ -30,8 +30,6 @@ const REPLAY_DELAY_MS = 30 * SECOND_MS;
 const TASK_TIMEOUT_MS = 15 * SECOND_MS;
 const OUTAGE_THRESHOLD_MS = 5 * MINUTE_MS;
 const REVOCATION_CLOSE_CODES: readonly number[] = Object.values(CLOSE_CODES);
-// Registering again revokes the old credential shortly before `start` receives the new one.
-const REVOCATION_GRACE_PERIOD_MS = 20 * SECOND_MS;
 
 /** Makes every decision about the push socket, which the Kotlin service only holds open. */
 export class AndroidPushTransport implements PushTransport {
@@ -117,7 +115,7 @@ export class AndroidPushTransport implements PushTransport {
 
   private async handleDisconnect(event: DisconnectedEvent): Promise<void> {
     const { closeCode, failureCount, downtimeMs } = event;
-    if (REVOCATION_CLOSE_CODES.includes(closeCode) && downtimeMs >= REVOCATION_GRACE_PERIOD_MS) {
+    if (REVOCATION_CLOSE_CODES.includes(closeCode)) {
       await this.stopDelivery();
       await showDeliveryWarning('credentialRevoked');
       return;

@@ -6,8 +6,7 @@ const NOTIFICATION_ID = 'delivery-warning';
 const WARNING_TEXTS = {
   serverUnreachable:
     'This phone has had no contact with the Headland server for 5 minutes. Check its connection.',
-  credentialRevoked:
-    'The server no longer accepts this phone. Open Headland to reconnect or sign in.',
+  credentialRevoked: 'This phone has been signed out of Headland. Tap to sign in again.',
 };
 
 /** Tells the user of an Android phone that pushes no longer reach it. */

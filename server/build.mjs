@@ -1,10 +1,11 @@
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { build } from 'esbuild';
 
-const outputDirectory = join(import.meta.dirname, 'dist');
+// Usage: node build.mjs [OUTPUT_DIRECTORY]
+const outputDirectory = resolve(process.argv[2] ?? join(import.meta.dirname, 'dist'));
 
-await rm(outputDirectory, { recursive: true, force: true });
+await rm(join(outputDirectory, 'chunks'), { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: ['src/main.ts'],
@@ -13,6 +14,7 @@ await build({
   bundle: true,
   // Each dynamic import becomes a file, so that a command loads only what it runs.
   splitting: true,
+  chunkNames: 'chunks/[name]-[hash]',
   format: 'esm',
   platform: 'node',
   target: 'node20',

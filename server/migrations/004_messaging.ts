@@ -33,6 +33,8 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
       session_id uuid not null unique references sessions on delete cascade,
       platform text not null check (platform in ('android', 'ios')),
       credential_hash text unique,
+      -- A reissued credential. It replaces the one above when it first connects.
+      pending_credential_hash text unique,
       apns_token text unique
     );
 

@@ -1,4 +1,5 @@
-import { LIMITS } from '@headland/contract';
+import { gzipSync } from 'node:zlib';
+import { LIMITS, UPLINK_PATH } from '@headland/contract';
 import { setUpTestBed } from '../support';
 
 const bed = setUpTestBed();
@@ -61,4 +62,22 @@ test.each(['listAlerts', 'listMessages', 'listAuditEntries'])(
 test('reads an empty query value as absent', async () => {
   const { user } = await bed.addFleet();
   expect(await user.listAlerts({ vesselId: '', type: '', status: '', cursor: '' })).toEqual([]);
+});
+
+const compressBatch = padding =>
+  gzipSync(JSON.stringify({ type: 'batch', seq: 1, records: [], padding }));
+
+test.each([
+  ['within the limit', compressBatch('x'.repeat(LIMITS.uplinkBatchBytes - 100)), 200],
+  ['that inflates past the limit', compressBatch('x'.repeat(LIMITS.uplinkBatchBytes)), 413],
+  ['that is cut short', compressBatch('x').subarray(0, 20), 400],
+])('a gzipped batch %s gets its status', async (_, body, expectedStatus) => {
+  const { unitKey } = (await bed.addFleet()).vessel;
+  const headers = {
+    authorization: `Bearer ${unitKey}`,
+    'content-type': JSON_TYPE,
+    'content-encoding': 'gzip',
+  };
+  const response = await fetch(bed.server.url + UPLINK_PATH, { method: 'POST', headers, body });
+  expect(response.status).toBe(expectedStatus);
 });

@@ -140,6 +140,7 @@ export interface Tables {
     sessionId: string;
     platform: PushRegistration['platform'];
     credentialHash: string | null;
+    pendingCredentialHash: string | null;
     apnsToken: string | null;
   };
   pushDeliveries: {

@@ -67,19 +67,18 @@ export const deleteDeliveries = async (db: Database, deliveryIds: number[]): Pro
 /** Deletes a delivery that reached its device and, once per user, notes it in the timeline. */
 export const completeDelivery = async (
   db: Database,
-  { id, deviceId }: Pick<Delivery, 'id' | 'deviceId'>,
+  { id, deviceId, subject }: Delivery,
   at: string,
 ): Promise<void> => {
+  if (subject.kind !== 'alert') {
+    return deleteDeliveries(db, [id]);
+  }
   await sql`
-    with completed as (
-      delete from push_deliveries where id = ${id} and device_id = ${deviceId} returning *
-    )
+    with completed as (delete from push_deliveries where id = ${id})
     insert into alert_events (alert_id, kind, at, user_id)
-    select (subject ->> 'alertId')::uuid, 'notified', ${at}, user_id
-    from completed
-    join push_devices on push_devices.id = device_id
-    join sessions on sessions.id = session_id
-    where subject ->> 'kind' = 'alert'
+    select ${subject.alertId}, 'notified', ${at}, user_id
+    from push_devices join sessions on sessions.id = session_id
+    where push_devices.id = ${deviceId}
     on conflict do nothing
   `.execute(db);
 };

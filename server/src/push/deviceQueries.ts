@@ -1,4 +1,4 @@
-import { sql, type Insertable } from 'kysely';
+import { sql } from 'kysely';
 import { isAccountUsable, isNotificationEnabled } from '../accounts';
 import type { Context } from '../core';
 import type { Database, PushSubject, Tables } from '../db';
@@ -57,17 +57,32 @@ export const countNotifiableMembers = async (context: PushContext, orgId: string
  */
 export const upsertDevice = async (
   db: Database,
-  device: Required<Omit<Insertable<Tables['pushDevices']>, 'id'>>,
+  device: Omit<Tables['pushDevices'], 'id' | 'pendingCredentialHash'>,
 ) => {
+  const { sessionId, platform, apnsToken, credentialHash } = device;
   await db
     .deleteFrom('pushDevices')
-    .where('apnsToken', '=', device.apnsToken)
-    .where('sessionId', '<>', device.sessionId)
+    .where('apnsToken', '=', apnsToken)
+    .where('sessionId', '<>', sessionId)
     .execute();
+  // The old credential stays valid, because the answer with the new one may never arrive.
+  const change = { platform, apnsToken, pendingCredentialHash: credentialHash };
   await db
     .insertInto('pushDevices')
     .values(device)
-    .onConflict(conflict => conflict.column('sessionId').doUpdateSet(device))
+    .onConflict(conflict => conflict.column('sessionId').doUpdateSet(change))
+    .execute();
+};
+
+/** Makes those of `credentialHashes` that are pending the only credentials of their devices. */
+export const activateCredentials = async (db: Database, credentialHashes: string[]) => {
+  await db
+    .updateTable('pushDevices')
+    .set(({ ref }) => ({
+      credentialHash: ref('pendingCredentialHash'),
+      pendingCredentialHash: null,
+    }))
+    .where('pendingCredentialHash', '=', sql<string>`any(${credentialHashes})`)
     .execute();
 };
 

@@ -4,7 +4,7 @@ import { checkSession, findSessions } from '../accounts';
 import { ApiError, appendToGroup, type Context } from '../core';
 import { closeAsRefused, sendFrame } from '../sockets';
 import { listDeliveries, type Delivery } from './deliveryQueries';
-import { findDevices } from './deviceQueries';
+import { activateCredentials, findDevices } from './deviceQueries';
 import { prepareDeliveries } from './prepareDeliveries';
 
 /** An Android phone's push socket. */
@@ -20,6 +20,13 @@ export interface Phone {
 
 /** Closes the sockets that are no longer authorized. Returns the others by device id. */
 const verifyPhones = async (context: Context, phones: Phone[]) => {
+  const newPhones = phones.filter(phone => phone.identity === null);
+  if (newPhones.length > 0) {
+    await activateCredentials(
+      context.db,
+      newPhones.map(phone => phone.credentialHash),
+    );
+  }
   const devices = await findDevices(
     context.db,
     phones.map(phone => phone.credentialHash),

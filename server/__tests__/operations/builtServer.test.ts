@@ -1,0 +1,112 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildAlert, PASSWORD, setUpTestBed, waitUntil } from '../support';
+
+const bed = setUpTestBed();
+const outputDirectory = mkdtempSync(join(tmpdir(), 'headland-server-'));
+
+beforeAll(() => {
+  execFileSync(process.execPath, [join(__dirname, '../../build.mjs'), outputDirectory]);
+});
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+const getOptions = env => ({
+  cwd: outputDirectory,
+  env: { DATABASE_URL: bed.getDatabaseUrl(), PORT: '0', ...env },
+});
+
+const runCommand = (commandLine, { input, env } = {}) =>
+  spawnSync(process.execPath, ['main.mjs', ...commandLine.split(' ')], {
+    ...getOptions(env),
+    input,
+    encoding: 'utf8',
+  });
+
+const readResult = (commandLine, options) => JSON.parse(runCommand(commandLine, options).stdout);
+
+const spawnServer = async () => {
+  const child = spawn(process.execPath, ['main.mjs', 'serve'], getOptions());
+  bed.addCleanup(() => child.kill('SIGKILL'));
+  let output = '';
+  child.stdout.on('data', data => (output += data));
+  const [, url] = await waitUntil(() => /"url":"(.+?)"/.exec(output));
+  const stop = async signal => {
+    child.kill(signal);
+    return (await once(child, 'exit'))[0];
+  };
+  return { url, stop };
+};
+
+test("the operator's commands set up a user who sees a vessel", async () => {
+  const org = readResult('add-org --name Northern');
+  const user = readResult(
+    `add-user --org ${org.id} --email Master@Example.com --name Master --role admin --valid-until 2099-12-31`,
+    { input: `${PASSWORD}\r\n` },
+  );
+  const vessel = readResult(
+    `add-vessel --org ${org.id} --name Aurora --imo IMO9074729 --mmsi 431000001 --unit vdr --chat`,
+  );
+  expect(readResult(`assign --user ${user.id} --vessel ${vessel.id}`)).toEqual({
+    userId: user.id,
+    vesselId: vessel.id,
+  });
+  const { token } = await bed
+    .createClient()
+    .call('signIn', { body: { email: 'master@example.com', password: PASSWORD } });
+  expect((await bed.createClient(token).call('listVessels')).vessels).toMatchObject([
+    { id: vessel.id, chatCapable: true },
+  ]);
+});
+
+test('set-user prints the changed user', async () => {
+  const { user } = await bed.addFleet();
+  expect(
+    readResult(`set-user --email ${user.email} --status suspended --valid-until 2031-01-31`),
+  ).toMatchObject({
+    accountStatus: 'suspended',
+    suspendedBy: 'service',
+    agreementValidUntil: '2031-01-31',
+  });
+});
+
+test.each([
+  ['add-org', {}, '--name'],
+  ['set-user --email nobody@example.com', {}, 'User not found'],
+  ['set-user --email a@example.com --valid-until 2031-02-30', {}, '--valid-until'],
+  ['migrate', { DATABASE_URL: '' }, 'DATABASE_URL'],
+  [
+    'serve',
+    { DATABASE_URL: `postgresql://${encodeURIComponent(outputDirectory)}/none` },
+    'Cannot use the database',
+  ],
+  ['srve', {}, 'unknown command'],
+])('"%s" fails with one line', (commandLine, env, expectedText) => {
+  const { status, stdout, stderr } = runCommand(commandLine, { env });
+  expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
+  expect(stderr.trimEnd().split('\n')).toEqual([expect.stringContaining(expectedText)]);
+});
+
+test('SIGTERM closes the sockets and exits with 0', async () => {
+  const server = await spawnServer();
+  const live = await (await bed.addFleet()).user.openLive(server);
+  expect(await server.stop('SIGTERM')).toBe(0);
+  expect((await live.closed).code).toBe(1001);
+});
+
+test("a kill between an alert's commit and its push loses no push and doubles none", async () => {
+  const { user, admin, vessel } = await bed.addFleet();
+  const credentials = [await user.registerPhone(), await admin.registerPhone()];
+  const killedServer = await spawnServer();
+  await vessel.postRecords([buildAlert()], killedServer);
+  await killedServer.stop('SIGKILL');
+  const server = await spawnServer();
+  for (const credential of credentials) {
+    const phone = await bed.openPushSocket(credential, server);
+    expect(await phone.flushFrames('push')).toMatchObject([
+      { notification: { channel: 'emergency' } },
+    ]);
+  }
+});

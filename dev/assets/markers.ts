@@ -3,7 +3,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium, type Browser } from '@playwright/test';
 import { buildMarkerSvg, MARKER_ART, type MarkerIcon } from '../../src/map/icons/markerArt';
-import { fonts } from '../../src/styles';
+import { fonts } from '../../src/styles/typography';
 import { buildLaunchOptions } from '../chromium';
 
 const OUTPUT_DIRECTORY = 'assets/images/markers';

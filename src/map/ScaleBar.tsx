@@ -2,6 +2,7 @@ import { toRadians } from '@headland/contract';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, spacing, typography } from '../styles';
+import { ATTRIBUTION_SIZE } from './mapTheme';
 import type { MapCamera } from './scene';
 import { computeScale } from './viewport/projection';
 
@@ -13,7 +14,6 @@ interface ScaleBarProps {
 /** Below this zoom the scale differs too much between the top and the bottom of the map. */
 const MIN_ZOOM = 4;
 const MAX_WIDTH = 110;
-const ATTRIBUTION_HEIGHT = 32;
 const NAUTICAL_MILES_PER_DEGREE = 60;
 const DISTANCES_NM = [500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
 
@@ -25,7 +25,7 @@ export const ScaleBar = memo(({ camera: { center, zoom }, bottomInset }: ScaleBa
     return null;
   }
   return (
-    <View aria-hidden style={[styles.scale, { bottom: bottomInset + ATTRIBUTION_HEIGHT }]}>
+    <View aria-hidden style={[styles.scale, { bottom: bottomInset + ATTRIBUTION_SIZE.height }]}>
       <Text allowFontScaling={false} style={styles.text}>
         {distanceNm} NM
       </Text>

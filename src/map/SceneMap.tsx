@@ -1,6 +1,7 @@
 import type { Coordinates } from '@headland/contract';
-import { startTransition, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { IncrementalCanvas } from './IncrementalCanvas';
 import { useMapCanvas } from './mapCanvas';
 import { BASE_MAP_COLORS, MAX_ZOOM } from './mapTheme';
 import { ScaleBar } from './ScaleBar';
@@ -34,22 +35,18 @@ export const SceneMap = ({
   onMapPress,
   renderOverlay,
 }: SceneMapProps) => {
-  const MapCanvas = useMapCanvas();
+  const { minZoom } = useMapCanvas();
   const windowSize = useWindowDimensions();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const { width, height } = layout ?? windowSize;
   const insets = useMemo(() => ({ top: topInset, bottom: bottomInset }), [topInset, bottomInset]);
   const frame = { width, height, insets };
 
-  const { camera, moveCamera, releaseFocus } = useMapCamera(focus, frame, MapCanvas.minZoom);
+  const { camera, moveCamera, releaseFocus } = useMapCamera(focus, frame, minZoom);
   const [reportedCamera, setReportedCamera] = useState<MapCamera>();
   const viewport = { ...frame, camera: reportedCamera ?? camera };
   const { membersByClusterId, ...scene } = buildScene(layers, viewport);
 
-  const handleCameraChange = useCallback(
-    (nextCamera: MapCamera) => startTransition(() => setReportedCamera(nextCamera)),
-    [],
-  );
   const handleGestureStart = useStableCallback(releaseFocus);
   const handleMapPress = useStableCallback((point: Coordinates) =>
     onMapPress?.({ point, zoom: viewport.camera.zoom }),
@@ -74,13 +71,13 @@ export const SceneMap = ({
         }
       }}
     >
-      <MapCanvas
+      <IncrementalCanvas
         scene={scene}
         camera={camera}
         insets={insets}
         isInteractive={isInteractive}
         onGestureStart={handleGestureStart}
-        onCameraChange={handleCameraChange}
+        onCameraChange={setReportedCamera}
         onMarkerPress={handleMarkerPress}
         onMapPress={handleMapPress}
       />

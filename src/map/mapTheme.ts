@@ -2,6 +2,9 @@ import { colors, radii, typography } from '../styles';
 
 export const MAX_ZOOM = 17;
 
+/** The bottom left corner that the base map's attribution takes. */
+export const ATTRIBUTION_SIZE = { width: 90, height: 32 } as const;
+
 export const BASE_MAP_COLORS = { water: '#A9CFEA', land: '#E8E5D8', border: '#C4BFAC' } as const;
 
 interface Stroke {

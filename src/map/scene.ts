@@ -32,6 +32,8 @@ export interface SceneLabel extends Coordinates {
   side: LabelSide;
   /** The distance from the marker's centre to the label's near edge, in points. */
   offset: number;
+  /** The label is drawn over markers of a lower priority. */
+  priority: number;
   isPressable: boolean;
 }
 

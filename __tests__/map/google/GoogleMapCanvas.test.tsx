@@ -1,9 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildCorridorLayer, buildFleetLayer, buildRouteLayer, MARKER_ART } from '../../../src/map';
-import { MARKER_IMAGES } from '../../../src/map/google/markerImages';
-import { buildFix, buildMarker, buildVessel, NOW_MS, PACIFIC_ROUTE } from '../builders';
 import {
+  buildCorridorLayer,
+  buildFleetLayer,
+  buildRouteLayer,
+  MARKER_ART,
+  MARKER_PRIORITY,
+} from '../../../src/map';
+import { MARKER_IMAGES } from '../../../src/map/google/markerImages';
+import {
+  buildFix,
+  buildMarker,
+  buildMarkerGrid,
+  buildVessel,
+  NOW_MS,
+  PACIFIC_ROUTE,
+} from '../builders';
+import {
+  advanceFrames,
   buildFocus,
   fireMapEvent,
   listProps,
@@ -85,9 +99,9 @@ describe('a marker', () => {
     renderMarker({ rotationDeg: 85, ring: 'ringEmergency', badge: 'badgeSuspect' });
 
     expect(listProps('Marker').map(props => [props.zIndex, props.rotation])).toEqual([
-      [60, undefined],
-      [61, 85],
-      [62, undefined],
+      [61, undefined],
+      [62, 85],
+      [63, undefined],
     ]);
   });
 
@@ -124,6 +138,31 @@ describe('a marker', () => {
 
     expect(listProps('Marker').map(props => props.tracksViewChanges)).toEqual([false, false]);
     expect(mockMarkerHandle.redraw).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a crowd of new markers', () => {
+  const emergency = buildMarker('emergency', 0, 0, {
+    priority: MARKER_PRIORITY.emergency,
+    label: undefined,
+  });
+  const markers = [...buildMarkerGrid(99, 0.01, { label: undefined }), emergency];
+
+  beforeEach(() => {
+    renderGoogleMap({ layers: [{ markers }], focus: buildFocus(markers) });
+  });
+
+  it('starts with a part that includes the emergency', () => {
+    const identifiers = listProps('Marker').map(props => props.identifier);
+
+    expect(identifiers.length).toBeLessThan(50);
+    expect(identifiers).toContain('emergency');
+  });
+
+  it('is complete a few frames later', () => {
+    advanceFrames();
+
+    expect(listProps('Marker')).toHaveLength(100);
   });
 });
 
@@ -167,6 +206,7 @@ describe('one position update among 1,000 vessels', () => {
     const routeLayer = buildRouteLayer(PACIFIC_ROUTE);
     const buildLayers = fleet => [routeLayer, buildFleetLayer(fleet, new Map(), null, NOW_MS)];
     const updateProps = renderGoogleMap({ layers: buildLayers(vessels) });
+    advanceFrames();
 
     updateProps({ layers: buildLayers(movedVessels) });
 

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MapCanvasContext, SceneMap } from '../../../src/map';
 import { GoogleMapCanvas } from '../../../src/map/google/GoogleMapCanvas';
 import { buildFix } from '../builders';
@@ -29,7 +29,15 @@ jest.mock('react-native-maps', () => {
   };
 });
 
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
+
+/** Renders enough frames to add every marker of a full viewport. */
+export const advanceFrames = () => {
+  for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
+    act(() => jest.runOnlyPendingTimers());
+  }
+};
 
 export const buildFocus = (points = [buildFix()], requestId = 0) => ({
   requestId,

@@ -71,7 +71,7 @@ describe('buildFleetLayer', () => {
 
 describe('buildOwnVesselLayer', () => {
   it('labels a suspect position and the last trusted fix', () => {
-    const { markers } = buildOwnVesselLayer(SPOOFED_VESSEL, null, NOW_MS);
+    const { markers } = buildOwnVesselLayer(SPOOFED_VESSEL, { emergency: null, nowMs: NOW_MS });
 
     expect(markers.map(marker => marker.label)).toEqual(['Position suspect', 'Trusted 25 m ago']);
   });

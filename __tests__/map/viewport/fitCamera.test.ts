@@ -46,6 +46,16 @@ describe('fitCamera', () => {
     );
   });
 
+  it('keeps points above bottomClearance', () => {
+    const points = [
+      { lat: 0, lon: 0 },
+      { lat: 10, lon: 0 },
+    ];
+    const camera = fitCamera({ points, maxZoom: 10, bottomClearance: 200 }, PHONE_FRAME, 0);
+
+    expect(createProjection({ ...PHONE_FRAME, camera })(points[0]).y).toBeLessThan(580);
+  });
+
   describe('when the points do not fit at minZoom', () => {
     const points = buildEquatorPoints([-120, 0, 120, 122, 124]);
 

@@ -41,6 +41,12 @@ describe('layOutLabels', () => {
     expect(findLabel([...buildMarkerGrid(81, 0.1), emergency], 'Aurora').text).toBe('Aurora');
   });
 
+  it('drops the label of a marker that lies under another', () => {
+    const target = buildMarker('Target', 0, 0.03, { priority: MARKER_PRIORITY.aisTarget });
+
+    expect(findLabel([target, buildMarker('Aurora', 0, 0)], 'Target')).toBeUndefined();
+  });
+
   it('shortens a long name', () => {
     const marker = buildMarker('long', 0, 0, { label: 'Queen of the Southern Ocean Express' });
 

@@ -2,42 +2,20 @@ import 'leaflet/dist/leaflet.css';
 import { useState, type CSSProperties } from 'react';
 import { BASE_MAP_COLORS, type MapCanvasProps } from '../../../src/map';
 import { colors, fonts, spacing } from '../../../src/styles';
-import { LeafletLabel, LeafletMarker } from './LeafletMarker';
-import { LeafletArea, LeafletLine } from './LeafletShapes';
+import { LeafletScene } from './LeafletScene';
 import { MIN_ZOOM, useLeafletMap } from './useLeafletMap';
 
 /** The browser's stand-in for the Google map. */
 export const LeafletMapCanvas = (props: MapCanvasProps) => {
   const { scene, insets, onMarkerPress } = props;
   const [container, setContainer] = useState<HTMLElement | null>(null);
-  const { map, centerLon } = useLeafletMap(container, props);
+  const map = useLeafletMap(container, props);
 
   return (
     <>
       <div ref={setContainer} role="group" aria-label="Map" data-testid="map" style={styles.map} />
       <span style={{ ...styles.attribution, bottom: insets.bottom }}>Natural Earth</span>
-      {map && (
-        <>
-          {scene.areas.map(area => (
-            <LeafletArea key={area.id} map={map} centerLon={centerLon} {...area} />
-          ))}
-          {scene.lines.map(line => (
-            <LeafletLine key={line.id} map={map} centerLon={centerLon} {...line} />
-          ))}
-          {scene.labels.map(label => (
-            <LeafletLabel key={label.markerId} map={map} centerLon={centerLon} {...label} />
-          ))}
-          {scene.markers.map(marker => (
-            <LeafletMarker
-              key={marker.id}
-              map={map}
-              centerLon={centerLon}
-              onPress={onMarkerPress}
-              {...marker}
-            />
-          ))}
-        </>
-      )}
+      {map && <LeafletScene map={map} scene={scene} onMarkerPress={onMarkerPress} />}
     </>
   );
 };

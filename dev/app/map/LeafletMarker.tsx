@@ -7,14 +7,19 @@ import {
   type SceneLabel,
   type SceneMarker,
 } from '../../../src/map';
-import { LeafletAnchor, type LeafletView } from './LeafletAnchor';
 
-interface LeafletMarkerProps extends SceneMarker, LeafletView {
+/** A position in the pixels of Leaflet's marker pane. */
+interface PanePosition {
+  left: number;
+  top: number;
+}
+
+interface LeafletMarkerProps extends SceneMarker, PanePosition {
   onPress: (markerId: string) => void;
 }
 
-const getImageUrl = (icon: MarkerIcon): string =>
-  new URL(`../../../assets/images/markers/${icon}@3x.png`, import.meta.url).href;
+/** The preview serves `assets/images` at its root. */
+const getImageUrl = (icon: MarkerIcon): string => `/markers/${icon}@3x.png`;
 
 const getCenteredStyle = (icon: MarkerIcon): CSSProperties => {
   const { size } = MARKER_ART[icon];
@@ -28,7 +33,7 @@ const getCenteredStyle = (icon: MarkerIcon): CSSProperties => {
   };
 };
 
-export const LeafletMarker = memo(({ map, centerLon, onPress, ...marker }: LeafletMarkerProps) => {
+export const LeafletMarker = memo(({ left, top, onPress, ...marker }: LeafletMarkerProps) => {
   const { lat, lon, priority, rotationDeg = 0 } = marker;
   const attributes = {
     'aria-label': marker.accessibilityLabel,
@@ -40,7 +45,13 @@ export const LeafletMarker = memo(({ map, centerLon, onPress, ...marker }: Leafl
     'data-lat': lat,
     'data-lon': lon,
   };
-  const style = { ...getCenteredStyle(marker.icon), opacity: marker.opacity };
+  const style = {
+    ...getCenteredStyle(marker.icon),
+    left,
+    top,
+    zIndex: priority,
+    opacity: marker.opacity,
+  };
   const images = listMarkerIcons(marker).map(icon => (
     <img
       key={icon}
@@ -54,27 +65,23 @@ export const LeafletMarker = memo(({ map, centerLon, onPress, ...marker }: Leafl
     />
   ));
 
-  return (
-    <LeafletAnchor map={map} centerLon={centerLon} lat={lat} lon={lon} priority={priority}>
-      {marker.isPressable ? (
-        <button
-          {...attributes}
-          style={{ ...style, ...styles.button }}
-          onClick={() => onPress(marker.id)}
-        >
-          {images}
-        </button>
-      ) : (
-        <div {...attributes} role="img" style={{ ...style, pointerEvents: 'none' }}>
-          {images}
-        </div>
-      )}
-    </LeafletAnchor>
+  return marker.isPressable ? (
+    <button
+      {...attributes}
+      style={{ ...style, ...styles.button }}
+      onClick={() => onPress(marker.id)}
+    >
+      {images}
+    </button>
+  ) : (
+    <div {...attributes} role="img" style={{ ...style, pointerEvents: 'none' }}>
+      {images}
+    </div>
   );
 });
 
 export const LeafletLabel = memo(
-  ({ map, centerLon, lat, lon, text, side, offset }: SceneLabel & LeafletView) => {
+  ({ left, top, text, side, offset, priority }: SceneLabel & PanePosition) => {
     const translate = {
       below: `-50% ${offset}px`,
       above: `-50% calc(-100% - ${offset}px)`,
@@ -82,11 +89,13 @@ export const LeafletLabel = memo(
       left: `calc(-100% - ${offset}px) -50%`,
     }[side];
     return (
-      <LeafletAnchor map={map} centerLon={centerLon} lat={lat} lon={lon} priority={0}>
-        <span data-testid="map-label" aria-hidden style={{ ...styles.label, translate }}>
-          {text}
-        </span>
-      </LeafletAnchor>
+      <span
+        data-testid="map-label"
+        aria-hidden
+        style={{ ...styles.label, left, top, zIndex: priority, translate }}
+      >
+        {text}
+      </span>
     );
   },
 );

@@ -15,7 +15,12 @@ import {
   type SceneArea,
   type SceneLine,
 } from '../../../src/map';
-import type { LeafletView } from './LeafletAnchor';
+
+interface LeafletView {
+  map: LeafletMap;
+  /** Leaflet draws a shape on one copy of the world: the one nearest to this longitude. */
+  centerLon: number;
+}
 
 const OVERLAY_PANE_Z_INDEX = 400;
 

@@ -1,5 +1,5 @@
 import { geoMercator, geoPath, type GeoPermissibleObjects } from 'd3-geo';
-import { Bounds, GridLayer, type Coords } from 'leaflet';
+import { Bounds, GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import atlasJson from 'world-atlas/countries-50m.json?raw';
@@ -43,29 +43,47 @@ const projectAtlas = (atlas: Atlas): Outline[] => {
 
 const outlines = projectAtlas(JSON.parse(atlasJson) as Atlas);
 
+const paintTile = (tile: HTMLCanvasElement, { x, y, z }: Coords): void => {
+  const span = TILE_SIZE / 2 ** z;
+  const tileBounds = new Bounds([x * span, y * span], [(x + 1) * span, (y + 1) * span]);
+  const tileOutlines = outlines.filter(({ bounds }) => bounds.intersects(tileBounds));
+  const context = tileOutlines.length > 0 && tile.getContext('2d');
+  if (!context) {
+    return;
+  }
+  context.scale(tile.width / span, tile.width / span);
+  context.translate(-x * span, -y * span);
+  context.fillStyle = BASE_MAP_COLORS.land;
+  context.strokeStyle = BASE_MAP_COLORS.border;
+  context.lineWidth = OUTLINE_WIDTH / 2 ** z;
+  for (const { path, isLand } of tileOutlines) {
+    if (isLand) {
+      context.fill(path);
+    } else {
+      context.stroke(path);
+    }
+  }
+};
+
 /** Paints Natural Earth's land and borders into canvas tiles, so that no tile server is needed. */
 export class CoastlineLayer extends GridLayer {
-  protected override createTile({ x, y, z }: Coords): HTMLElement {
+  private paintQueue = Promise.resolve();
+
+  protected override createTile(coords: Coords, done: DoneCallback): HTMLElement {
     const tile = document.createElement('canvas');
     tile.width = tile.height = TILE_SIZE * Math.ceil(devicePixelRatio);
-    const context = tile.getContext('2d');
-    if (!context) {
-      return tile;
+    if (coords.y === 2 ** coords.z - 1) {
+      // Continues Antarctica below the edge of the projection.
+      tile.style.borderBottom = `${2 * TILE_SIZE}px solid ${BASE_MAP_COLORS.land}`;
     }
-    const span = TILE_SIZE / 2 ** z;
-    const tileBounds = new Bounds([x * span, y * span], [(x + 1) * span, (y + 1) * span]);
-    context.scale(tile.width / span, tile.width / span);
-    context.translate(-x * span, -y * span);
-    context.fillStyle = BASE_MAP_COLORS.land;
-    context.strokeStyle = BASE_MAP_COLORS.border;
-    context.lineWidth = OUTLINE_WIDTH / 2 ** z;
-    for (const { path, isLand } of outlines.filter(({ bounds }) => bounds.intersects(tileBounds))) {
-      if (isLand) {
-        context.fill(path);
-      } else {
-        context.stroke(path);
+    // One tile a frame keeps the page responsive.
+    this.paintQueue = this.paintQueue.then(async () => {
+      if (tile.isConnected) {
+        await new Promise(requestAnimationFrame);
+        paintTile(tile, coords);
+        done(undefined, tile);
       }
-    }
+    });
     return tile;
   }
 }

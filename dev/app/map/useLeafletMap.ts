@@ -13,14 +13,10 @@ const shiftDown = (
   zoom: number,
 ): LatLng => map.unproject(map.project(point, zoom).add([0, pixels]), zoom);
 
-/**
- * Creates a Leaflet map in `container` and connects its camera and events to the canvas's props.
- * `centerLon` is not wrapped: it tells which copy of the world is in view.
- */
+/** Creates a Leaflet map in `container` and connects its camera and events to `props`. */
 export const useLeafletMap = (container: HTMLElement | null, props: MapCanvasProps) => {
   const { camera, insets, isInteractive } = props;
   const [map, setMap] = useState<LeafletMap | null>(null);
-  const [centerLon, setCenterLon] = useState(camera.center.lon);
   const insetShift = (insets.top - insets.bottom) / 2;
 
   const applyCamera = useEffectEvent((target: LeafletMap) => {
@@ -31,7 +27,6 @@ export const useLeafletMap = (container: HTMLElement | null, props: MapCanvasPro
   const reportCamera = useEffectEvent((target: LeafletMap) => {
     const zoom = target.getZoom();
     const { lat, lng } = shiftDown(target, target.getCenter(), insetShift, zoom);
-    setCenterLon(lng);
     props.onCameraChange({ center: { lat, lon: wrap180(lng) }, zoom });
   });
   const reportGesture = useEffectEvent(() => props.onGestureStart());
@@ -58,7 +53,11 @@ export const useLeafletMap = (container: HTMLElement | null, props: MapCanvasPro
     created.addLayer(new CoastlineLayer());
     created.on('moveend', () => reportCamera(created));
     created.on('dragstart dblclick keydown', () => reportGesture());
-    created.on('click', event => reportPress(event.latlng));
+    created.on('click', ({ latlng, originalEvent }) => {
+      if (!(originalEvent.target instanceof HTMLButtonElement)) {
+        reportPress(latlng);
+      }
+    });
     const handleWheel = () => reportGesture();
     container.addEventListener('wheel', handleWheel, { passive: true });
     const resizeObserver = new ResizeObserver(() => {
@@ -77,16 +76,15 @@ export const useLeafletMap = (container: HTMLElement | null, props: MapCanvasPro
   }, [container, isInteractive]);
 
   useEffect(() => {
-    if (map) {
-      applyCamera(map);
-    }
+    // As on a phone, the camera moves after the render that requested it.
+    const timer = setTimeout(() => map && applyCamera(map));
+    return () => clearTimeout(timer);
   }, [map, camera]);
 
   useEffect(() => {
-    if (map) {
-      reportCamera(map);
-    }
+    const timer = setTimeout(() => map && reportCamera(map));
+    return () => clearTimeout(timer);
   }, [map, insets]);
 
-  return { map, centerLon };
+  return map;
 };

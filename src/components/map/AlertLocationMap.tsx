@@ -16,7 +16,7 @@ interface AlertLocationMapProps {
 }
 
 /** Wide enough to show the nearest coast on most passages. */
-const OVERVIEW_ZOOM = 4.5;
+const OVERVIEW_ZOOM = 4;
 
 /** A fixed inset of the alert's position, or of the vessel's last fix when the alert has none. */
 export const AlertLocationMap = ({ alert, vessel, nowMs }: AlertLocationMapProps) => {
@@ -24,7 +24,7 @@ export const AlertLocationMap = ({ alert, vessel, nowMs }: AlertLocationMapProps
   const content = position
     ? { layer: buildAlertLayer(position), points: [position] }
     : vessel && {
-        layer: buildOwnVesselLayer(vessel, null, nowMs),
+        layer: buildOwnVesselLayer(vessel, { emergency: null, nowMs, isPressable: false }),
         points: listVesselFixes(vessel),
       };
   if (!content || content.points.length === 0) {

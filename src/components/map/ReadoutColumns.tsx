@@ -8,13 +8,18 @@ interface ReadoutColumnsProps {
 }
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+const MAX_UNWRAPPED_LENGTH = 12;
 
 export const ReadoutColumns = ({ readouts }: ReadoutColumnsProps) => {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.row, fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.wrapping]}>
       {Object.entries(readouts).map(([label, value]) => (
-        <View key={label} accessible style={styles.column}>
+        <View
+          key={label}
+          accessible
+          style={[styles.column, value.length > MAX_UNWRAPPED_LENGTH && styles.longColumn]}
+        >
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
@@ -28,5 +33,6 @@ export const ReadoutColumns = ({ readouts }: ReadoutColumnsProps) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: spacing.sm, rowGap: spacing.xs },
   wrapping: { flexWrap: 'wrap' },
-  column: { flexGrow: 1, flexShrink: 1, minWidth: 62 },
+  column: { flexGrow: 1 },
+  longColumn: { flexShrink: 1, minWidth: 90 },
 });

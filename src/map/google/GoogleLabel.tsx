@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
 import { LABEL_STYLE } from '../mapTheme';
 import type { SceneLabel } from '../scene';
+import { Z_INDEXES_PER_PRIORITY } from './GoogleMarker';
 import { toLatLng } from './latLng';
 
 /** The edge of the label's view that touches the coordinate, and the padding on that edge. */
@@ -13,9 +14,12 @@ const SIDE_LAYOUTS = {
   left: { anchor: { x: 1, y: 0.5 }, padding: 'paddingRight' },
 } as const;
 
+/** Changes with everything that a rasterized label cannot change. */
+export const getLabelKey = ({ markerId, side, offset, priority, text }: SceneLabel): string =>
+  [markerId, side, offset, priority, text].join();
+
 /**
  * Draws a label as a view that the map rasterizes once, after layout, and from then on only moves.
- * A change of text or side therefore needs a new `key`.
  */
 export const GoogleLabel = memo((label: SceneLabel) => {
   const markerRef = useRef<MapMarker>(null);
@@ -26,6 +30,7 @@ export const GoogleLabel = memo((label: SceneLabel) => {
       identifier={label.markerId}
       coordinate={toLatLng(label)}
       anchor={anchor}
+      zIndex={label.priority * Z_INDEXES_PER_PRIORITY}
       tappable={label.isPressable}
       tracksViewChanges={false}
       stopPropagation

@@ -5,7 +5,7 @@ import type { MapCanvasProps } from '../mapCanvas';
 import { MAX_ZOOM } from '../mapTheme';
 import type { MapCamera } from '../scene';
 import { BASE_MAP_STYLE } from './baseMapStyle';
-import { GoogleLabel } from './GoogleLabel';
+import { getLabelKey, GoogleLabel } from './GoogleLabel';
 import { GoogleMarker } from './GoogleMarker';
 import { GoogleArea, GoogleLine } from './GoogleShapes';
 import { toCoordinates, toLatLng } from './latLng';
@@ -91,10 +91,7 @@ export const GoogleMapCanvas = ({
         <GoogleLine key={line.id} {...line} />
       ))}
       {scene.labels.map(label => (
-        <GoogleLabel
-          key={[label.markerId, label.side, label.offset, label.text].join()}
-          {...label}
-        />
+        <GoogleLabel key={getLabelKey(label)} {...label} />
       ))}
       {scene.markers.map(marker => (
         <GoogleMarker key={marker.id} {...marker} />

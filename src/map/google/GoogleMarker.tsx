@@ -8,7 +8,8 @@ import { toLatLng } from './latLng';
 import { MARKER_IMAGES } from './markerImages';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const Z_INDEXES_PER_PRIORITY = 10;
+/** The first z-index of a priority is for labels, and the others for a marker's parts. */
+export const Z_INDEXES_PER_PRIORITY = 10;
 
 /** Android reads only `image`. On iOS `image` makes a view for each marker, and `icon` does not. */
 const getImageProps = (icon: MarkerIcon) =>
@@ -26,7 +27,7 @@ export const GoogleMarker = memo((marker: SceneMarker) => {
   };
 
   return listMarkerIcons(marker).map((icon, index) => {
-    const zIndex = marker.priority * Z_INDEXES_PER_PRIORITY + index;
+    const zIndex = marker.priority * Z_INDEXES_PER_PRIORITY + 1 + index;
     return (
       <Marker
         // Android applies `zIndex` only when it creates a marker.

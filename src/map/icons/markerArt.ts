@@ -1,4 +1,6 @@
-import { colors, fonts } from '../../styles';
+// The marker script loads this file in Node, where the styles' index cannot be imported.
+import { colors } from '../../styles/colors';
+import { fonts } from '../../styles/typography';
 
 /** An SVG drawing centred on the origin. `npm run assets:markers` renders each to PNG files. */
 interface MarkerArt {
@@ -46,7 +48,7 @@ const createSmallArt = (radius: number, markup: string): MarkerArt => ({
 });
 
 const createClusterArt = (text: string, radius: number): MarkerArt =>
-  createTouchArt(radius, drawCircle(radius, colors.primary, white, 2) + drawText(text, 12));
+  createTouchArt(radius, drawCircle(radius, colors.primaryDark, white, 2) + drawText(text, 12));
 
 const QUESTION_DISC = drawCircle(7.5, colors.suspect, white, 1.5) + drawText('?', 11);
 

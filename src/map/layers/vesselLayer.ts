@@ -5,8 +5,6 @@ import { formatAge } from '../../utils/time';
 import { MARKER_PRIORITY } from '../mapTheme';
 import type { MapLayer, SceneMarker } from '../scene';
 
-type Emergency = AlertFlags['emergency'];
-
 const HULL_ICONS = {
   fresh: 'vesselFresh',
   delayed: 'vesselDelayed',
@@ -16,7 +14,7 @@ const DISC_ICONS = { fresh: 'discFresh', delayed: 'discDelayed', stale: 'discSta
 const RING_ICONS = { open: 'ringEmergency', acknowledged: 'ringAcknowledged' } as const;
 
 interface VesselMarkerOptions {
-  emergency: Emergency;
+  emergency: AlertFlags['emergency'];
   nowMs: number;
   isSelected?: boolean;
 }
@@ -59,7 +57,7 @@ const buildTrustedFixMarker = (name: string, fix: Position, nowMs: number): Scen
   lat: fix.lat,
   lon: fix.lon,
   icon: 'trustedFix',
-  priority: MARKER_PRIORITY.selected,
+  priority: MARKER_PRIORITY.vessel,
   crowding: 'keep',
   label: `Trusted ${formatAge(fix.at, nowMs)}`,
   accessibilityLabel: `Last trusted fix of ${name}`,
@@ -94,8 +92,7 @@ export const buildFleetLayer = (
 /** Builds the vessel that a map is about. The screen names it, so its marker does not. */
 export const buildOwnVesselLayer = (
   vessel: Vessel,
-  emergency: Emergency,
-  nowMs: number,
+  { emergency, nowMs, isPressable }: VesselMarkerOptions & Pick<SceneMarker, 'isPressable'>,
 ): MapLayer => {
   const { name, position, trustedPosition } = vessel;
   const markers: SceneMarker[] = [];
@@ -105,6 +102,7 @@ export const buildOwnVesselLayer = (
       priority: MARKER_PRIORITY.selected,
       crowding: 'keep',
       label: position.suspect ? 'Position suspect' : undefined,
+      isPressable,
     });
   }
   if (trustedPosition) {

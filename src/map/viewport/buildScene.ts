@@ -11,7 +11,7 @@ import {
 } from './projection';
 
 /** Features this many points outside the map are drawn too, ready for a pan. */
-const OVERSCAN = 160;
+const OVERSCAN = 120;
 const MIN_CHART_SHAPE_SIZE = 3;
 
 /** Reduces `layers` to what `viewport` needs. A marker with crowding `keep` is always included. */

@@ -1,11 +1,13 @@
 import { truncateText } from '@headland/contract';
 import { computeMarkerRadius } from '../icons/markerParts';
-import { LABEL_STYLE, MARKER_PRIORITY } from '../mapTheme';
+import { ATTRIBUTION_SIZE, LABEL_STYLE, MARKER_PRIORITY } from '../mapTheme';
 import type { LabelSide, MapViewport, SceneLabel, SceneMarker } from '../scene';
 import {
+  containsBox,
   containsPoint,
   createBox,
   createProjection,
+  getClearArea,
   intersectsBox,
   type ScreenBox,
   type ScreenPoint,
@@ -52,40 +54,60 @@ const listLabelBoxes = ({ x, y }: ScreenPoint, offset: number, width: number) =>
 const isClearOf = (box: ScreenBox, obstacles: ScreenBox[]): boolean =>
   !obstacles.some(obstacle => intersectsBox(box, obstacle));
 
+const getAttributionBox = ({ left, bottom }: ScreenBox): ScreenBox => ({
+  left,
+  top: bottom - ATTRIBUTION_SIZE.height,
+  right: left + ATTRIBUTION_SIZE.width,
+  bottom,
+});
+
 /**
- * Gives each marker on screen, by priority, the first side where its label covers no marker and no
- * other label. Only the label of a selection or an emergency may lie under other markers.
+ * Gives each marker in view, by priority, the first side where its label covers no marker and no
+ * other label. A marker that lies under another gets none, since it would seem to name that one.
+ * Only the label of a selection or an emergency is exempt, and may cover other markers.
  */
 export const layOutLabels = (
   markers: readonly SceneMarker[],
   viewport: MapViewport,
 ): SceneLabel[] => {
-  const { width, height, insets } = viewport;
   const project = createProjection(viewport);
-  const screen = { left: 0, top: insets.top, right: width, bottom: height };
+  const clearArea = getClearArea(viewport);
   const entries = markers
     .map(marker => ({ marker, point: project(marker), radius: computeMarkerRadius(marker) }))
-    .filter(({ point }) => containsPoint(screen, point))
     .sort((first, second) => second.marker.priority - first.marker.priority);
   const markerBoxes = entries.map(({ point, radius }) => createBox(point, 2 * radius));
 
   const labels: SceneLabel[] = [];
-  const labelBoxes: ScreenBox[] = [];
-  for (const { marker, point, radius } of entries) {
-    if (!marker.label || labels.length === MAX_LABEL_COUNT) {
+  const textBoxes = [getAttributionBox(clearArea)];
+  for (const [index, { marker, point, radius }] of entries.entries()) {
+    if (!marker.label || labels.length === MAX_LABEL_COUNT || !containsPoint(clearArea, point)) {
+      continue;
+    }
+    const isExempt = marker.priority >= MARKER_PRIORITY.selected;
+    const isCovered = markerBoxes.findIndex(box => containsPoint(box, point)) < index;
+    if (isCovered && !isExempt) {
       continue;
     }
     const text = shortenLabel(marker.label);
     const offset = radius + LABEL_GAP;
     const candidates = listLabelBoxes(point, offset, estimateLabelWidth(text)).filter(
-      ({ box }) => box.left >= 0 && box.right <= width && isClearOf(box, labelBoxes),
+      ({ box }) => containsBox(clearArea, box) && isClearOf(box, textBoxes),
     );
-    const fallback = marker.priority >= MARKER_PRIORITY.selected ? candidates[0] : undefined;
+    const fallback = isExempt ? candidates[0] : undefined;
     const candidate = candidates.find(({ box }) => isClearOf(box, markerBoxes)) ?? fallback;
     if (candidate) {
       const { id, lat, lon, isPressable } = marker;
-      labels.push({ markerId: id, lat, lon, text, side: candidate.side, offset, isPressable });
-      labelBoxes.push(candidate.box);
+      labels.push({
+        markerId: id,
+        lat,
+        lon,
+        text,
+        side: candidate.side,
+        offset,
+        priority: isExempt ? marker.priority : 0,
+        isPressable,
+      });
+      textBoxes.push(candidate.box);
     }
   }
   return labels;

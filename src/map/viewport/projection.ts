@@ -5,7 +5,7 @@ import {
   wrap180,
   type Coordinates,
 } from '@headland/contract';
-import type { MapViewport } from '../scene';
+import type { MapFrame, MapViewport } from '../scene';
 
 export interface ScreenPoint {
   x: number;
@@ -51,6 +51,20 @@ export const createBox = ({ x, y }: ScreenPoint, width: number, height = width):
   right: x + width / 2,
   bottom: y + height / 2,
 });
+
+/** Gets the part of the map between the insets. */
+export const getClearArea = ({ width, height, insets }: MapFrame): ScreenBox => ({
+  left: 0,
+  top: insets.top,
+  right: width,
+  bottom: height - insets.bottom,
+});
+
+export const containsBox = (outer: ScreenBox, inner: ScreenBox): boolean =>
+  inner.left >= outer.left &&
+  inner.right <= outer.right &&
+  inner.top >= outer.top &&
+  inner.bottom <= outer.bottom;
 
 export const containsPoint = (box: ScreenBox, { x, y }: ScreenPoint): boolean =>
   x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;

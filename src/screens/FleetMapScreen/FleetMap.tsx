@@ -6,6 +6,7 @@ import {
   type MapFocus,
   type MapLayer,
 } from '../../map';
+import { sizes } from '../../styles';
 import { FleetCameraControls } from './FleetCameraControls';
 import type { ActiveRoute } from './useActiveRoute';
 import { useFleetLayer } from './useFleetLayer';
@@ -18,9 +19,8 @@ interface FleetMapProps {
   bottomInset: number;
 }
 
-const FLEET_MAX_ZOOM = 7;
-const VESSEL_MAX_ZOOM = 6;
-const ROUTE_MAX_ZOOM = 11;
+const OVERVIEW_MAX_ZOOM = 7;
+const SELECTION_MAX_ZOOM = 11;
 
 /** The only part of the screen that renders when positions change. */
 export const FleetMap = ({ view, activeRoute, topInset, bottomInset }: FleetMapProps) => {
@@ -33,7 +33,13 @@ export const FleetMap = ({ view, activeRoute, topInset, bottomInset }: FleetMapP
   const buildFocus = (): MapFocus | null => {
     if (target.kind === 'fleet') {
       const fallbackCenter = markers.find(marker => marker.ring === 'ringEmergency');
-      return { requestId, points: markers, maxZoom: FLEET_MAX_ZOOM, fallbackCenter };
+      return {
+        requestId,
+        points: markers,
+        maxZoom: OVERVIEW_MAX_ZOOM,
+        fallbackCenter,
+        bottomClearance: sizes.disc,
+      };
     }
     if (target.kind === 'region') {
       return { requestId, points: [target.camera.center], maxZoom: target.camera.zoom };
@@ -43,10 +49,13 @@ export const FleetMap = ({ view, activeRoute, topInset, bottomInset }: FleetMapP
       return null;
     }
     const fixes = listVesselFixes(selectedVessel);
+    // At the scale of a whole route, a suspect fix would cover the trusted one.
+    const routePoints = selectedVessel.trustedPosition ? [] : (routeLayer.lines?.[0]?.points ?? []);
+    const points = [...fixes, ...routePoints];
     return {
       requestId,
-      points: [...fixes, ...(routeLayer.lines?.[0]?.points ?? [])],
-      maxZoom: route ? ROUTE_MAX_ZOOM : VESSEL_MAX_ZOOM,
+      points,
+      maxZoom: points.length > 1 ? SELECTION_MAX_ZOOM : OVERVIEW_MAX_ZOOM,
       fallbackCenter: fixes[0],
     };
   };

@@ -15,8 +15,8 @@ import { VesselCard } from './VesselCard';
 import { VesselSummary } from './VesselSummary';
 
 const SEARCH_ROW_HEIGHT = spacing.sm + sizes.disc;
-/** On a shorter screen the search row gives way to the card, which leaves room for the route. */
-const MIN_HEIGHT_FOR_SEARCH_AND_CARD = 540;
+/** On a shorter phone the search row gives way to the card, which leaves room for the route. */
+const MIN_WINDOW_HEIGHT_FOR_SEARCH_AND_CARD = 660;
 const MAX_CARD_HEIGHT_RATIO = 0.72;
 
 export const FleetMapScreen = ({ navigation }: ScreenProps<'FleetMap'>) => {
@@ -27,10 +27,11 @@ export const FleetMapScreen = ({ navigation }: ScreenProps<'FleetMap'>) => {
   const activeRoute = useActiveRoute(vesselId);
 
   const { top } = useSafeAreaInsets();
-  const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
+  const windowHeight = useWindowDimensions().height;
+  const [screenHeight, setScreenHeight] = useState(windowHeight);
   const [cardHeight, setCardHeight] = useState(0);
   const hasSearch =
-    status === 'ready' && (!vesselId || screenHeight >= MIN_HEIGHT_FOR_SEARCH_AND_CARD);
+    status === 'ready' && (!vesselId || windowHeight >= MIN_WINDOW_HEIGHT_FOR_SEARCH_AND_CARD);
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useVesselIds } from '../../hooks/useFleet';
 import type { MapCamera } from '../../map';
@@ -25,7 +25,9 @@ export const useFleetView = () => {
     return {
       showFleet: () => requestTarget({ kind: 'fleet' }),
       showRegion: (camera: MapCamera) => requestTarget({ kind: 'region', camera }),
-      selectVessel: (vesselId: string) => requestTarget({ kind: 'vessel', vesselId }),
+      // A transition renders the card in slices, between which the map stays responsive.
+      selectVessel: (vesselId: string) =>
+        startTransition(() => requestTarget({ kind: 'vessel', vesselId })),
       deselectVessel: () => requestTarget({ kind: 'free' }),
     };
   }, []);

@@ -43,11 +43,6 @@ export const IncidentTrack = ({ alert }: IncidentTrackProps) => {
     fallbackCenter: alertPosition ?? undefined,
   };
 
-  const fitToTrack = () => {
-    setSelectedFix(null);
-    setRequestId(requestId + 1);
-  };
-
   return (
     <View style={layout.fill}>
       <View style={layout.fill}>
@@ -57,12 +52,12 @@ export const IncidentTrack = ({ alert }: IncidentTrackProps) => {
             alertPosition ? buildAlertLayer(alertPosition, alertLabel) : {},
             selectedFix ? buildSelectedFixLayer(selectedFix) : {},
           ]}
-          focus={selectedFix ? null : focus}
+          focus={focus}
           topInset={spacing.xs + sizes.disc}
           onMapPress={press => setSelectedFix(findPressedPoint(track, press))}
         />
         <View style={[layout.row, styles.controls]}>
-          <MapButton icon={Scan} label="Fit to track" onPress={fitToTrack} />
+          <MapButton icon={Scan} label="Fit to track" onPress={() => setRequestId(requestId + 1)} />
           <MapLegendButton groups={['Alert', 'Track']} />
         </View>
       </View>

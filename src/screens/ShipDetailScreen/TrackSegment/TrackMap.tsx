@@ -27,6 +27,7 @@ interface TrackMapProps {
 }
 
 const FIT_MAX_ZOOM = 11;
+const CONTROL_ROW_HEIGHT = spacing.xs + sizes.disc;
 
 export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
   const { position } = vessel;
@@ -51,7 +52,7 @@ export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
     visibility.track ? trackLayer : {},
     visibility.ais ? aisLayer : {},
     selection.fix ? buildSelectedFixLayer(selection.fix) : {},
-    buildOwnVesselLayer(vessel, emergency, nowMs),
+    buildOwnVesselLayer(vessel, { emergency, nowMs, isPressable: true }),
   ];
 
   const fixes = listVesselFixes(vessel);
@@ -61,6 +62,7 @@ export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
     points: [...fixes, ...subjectPoints[position ? view.cameraSubject : 'route']],
     maxZoom: FIT_MAX_ZOOM,
     fallbackCenter: fixes[0],
+    bottomClearance: selection.fix || selection.mmsi ? 0 : CONTROL_ROW_HEIGHT,
   };
 
   const handleMarkerPress = (markerId: string) =>
@@ -75,7 +77,7 @@ export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
     <SceneMap
       layers={layers}
       focus={focus}
-      topInset={spacing.xs + sizes.disc}
+      topInset={CONTROL_ROW_HEIGHT}
       onMarkerPress={handleMarkerPress}
       onMapPress={handleMapPress}
     />

@@ -21,9 +21,9 @@ const VesselTrack = ({ vessel }: { vessel: Vessel }) => {
   const view = useTrackView();
   const data = useTrackData(vessel, view.hours);
   const { selection, clearSelection } = view;
+  const target = data.targets.find(({ mmsi }) => mmsi === selection.mmsi);
 
   const renderDetails = () => {
-    const target = data.targets.find(({ mmsi }) => mmsi === selection.mmsi);
     if (target && vessel.position) {
       return <TargetDetails target={target} ownFix={vessel.position} onClose={clearSelection} />;
     }
@@ -44,19 +44,21 @@ const VesselTrack = ({ vessel }: { vessel: Vessel }) => {
           <TrackStatus hasPosition={vessel.position !== null} data={data} view={view} />
         </View>
         <TrackMap vessel={vessel} data={data} view={view} />
-        <View style={[layout.row, styles.bottomControls]}>
-          <FilterChips
-            label="Track range"
-            choices={RANGE_CHOICES}
-            value={view.hours}
-            onChange={view.changeHours}
-          />
-          <CameraButton
-            subject={view.cameraSubject}
-            hasRoute={data.route !== null}
-            onChange={view.showSubject}
-          />
-        </View>
+        {!target && !selection.fix && (
+          <View style={[layout.row, styles.bottomControls]}>
+            <FilterChips
+              label="Track range"
+              choices={RANGE_CHOICES}
+              value={view.hours}
+              onChange={view.changeHours}
+            />
+            <CameraButton
+              subject={view.cameraSubject}
+              hasRoute={data.route !== null}
+              onChange={view.showSubject}
+            />
+          </View>
+        )}
       </View>
       <MapPanel>{renderDetails()}</MapPanel>
     </View>

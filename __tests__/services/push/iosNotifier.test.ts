@@ -32,6 +32,17 @@ test.each([
   expect(getDisplayedNotification(ALERT_ID).ios.sound).toBe(sound);
 });
 
+test('skips a muted notification until it is unmuted', async () => {
+  notifier.mute(ALERT_ID);
+  await notifier.show(buildNotification());
+  expect(getDisplayedNotification(ALERT_ID)).toBeUndefined();
+
+  notifier.mute(null);
+  await notifier.show(buildNotification());
+
+  expect(getDisplayedNotification(ALERT_ID)).toMatchObject({ id: ALERT_ID });
+});
+
 test('does not escape text', async () => {
   await notifier.show(buildNotification({ body: 'Depth <5 m' }));
 

@@ -15,6 +15,7 @@ export class FakeNotifier implements Notifier {
   private readonly trayListeners = new Set<() => void>();
   private readonly tapListeners = new Set<(target: NotificationTarget) => void>();
   private launchTarget: NotificationTarget | null = null;
+  private mutedId: string | null = null;
 
   getAccess(): Promise<NotificationAccess> {
     return Promise.resolve({ ...this.access });
@@ -38,7 +39,12 @@ export class FakeNotifier implements Notifier {
 
   show(notification: PushNotification): Promise<void> {
     const others = this.shown.filter(({ id }) => id !== notification.id);
-    return this.setShown(this.access.isPermitted ? [notification, ...others] : others);
+    const isShown = this.access.isPermitted && notification.id !== this.mutedId;
+    return this.setShown(isShown ? [notification, ...others] : others);
+  }
+
+  mute(notificationId: string | null): void {
+    this.mutedId = notificationId;
   }
 
   withdraw(notificationId: string): Promise<void> {

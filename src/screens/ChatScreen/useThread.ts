@@ -10,9 +10,10 @@ import { buildThreadItems } from './threadItems';
 
 /** Loads a vessel's thread, and marks its messages as read while the screen is focused. */
 export const useThread = (vesselId: string) => {
-  const { chat, chatOutbox, notifications } = useStores();
+  const { chat, chatOutbox, connection, notifications } = useStores();
   const { loadNewestMessages, loadOlderMessages, markRead } = chat.getState();
   const { timeMode } = usePreferences();
+  const isLive = useStore(connection, state => state.isLive);
   const thread = useStore(chat, state => state.threads.get(vesselId));
   const unsentMessages = useStore(
     chatOutbox,
@@ -27,9 +28,10 @@ export const useThread = (vesselId: string) => {
   useFocusEffect(useCallback(() => markRead(vesselId, newestSeq), [markRead, vesselId, newestSeq]));
   useFocusEffect(
     useCallback(() => {
-      notifications.setVisibleThread(vesselId);
+      // Without the live socket, as in the background, a new message does not appear here.
+      notifications.setVisibleThread(isLive ? vesselId : null);
       return () => notifications.setVisibleThread(null);
-    }, [notifications, vesselId]),
+    }, [notifications, vesselId, isLive]),
   );
 
   const items = useMemo(

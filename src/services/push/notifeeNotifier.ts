@@ -60,14 +60,27 @@ const withdrawForVessels = async (vesselIds: readonly string[]): Promise<void> =
   }
 };
 
-export const createNotifeeNotifier = (subscribeToTaps: SubscribeToTaps): Notifier => ({
-  ...(Platform.OS === 'android' ? androidMethods : iosMethods),
-  async requestPermission() {
-    await notifee.requestPermission();
-  },
-  openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
-  withdraw: notificationId => notifee.cancelDisplayedNotification(notificationId),
-  withdrawForVessels,
-  withdrawAll: () => notifee.cancelDisplayedNotifications(),
-  subscribeToTaps,
-});
+export const createNotifeeNotifier = (subscribeToTaps: SubscribeToTaps): Notifier => {
+  const platformMethods = Platform.OS === 'android' ? androidMethods : iosMethods;
+  let mutedId: string | null = null;
+
+  return {
+    ...platformMethods,
+    async show(notification) {
+      if (notification.id !== mutedId) {
+        await platformMethods.show(notification);
+      }
+    },
+    mute(notificationId) {
+      mutedId = notificationId;
+    },
+    async requestPermission() {
+      await notifee.requestPermission();
+    },
+    openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
+    withdraw: notificationId => notifee.cancelDisplayedNotification(notificationId),
+    withdrawForVessels,
+    withdrawAll: () => notifee.cancelDisplayedNotifications(),
+    subscribeToTaps,
+  };
+};

@@ -14,6 +14,8 @@ export interface Notifier {
   openNotificationSettings(): Promise<void>;
   openBatterySettings(): Promise<void>;
   show(notification: PushNotification): Promise<void>;
+  /** Makes `show` skip the notification with this id, whose content is on screen. Null ends that. */
+  mute(notificationId: string | null): void;
   withdraw(notificationId: string): Promise<void>;
   withdrawForVessels(vesselIds: readonly string[]): Promise<void>;
   withdrawAll(): Promise<void>;

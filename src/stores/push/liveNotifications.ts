@@ -31,8 +31,6 @@ export const createLiveNotifications = (
   { notifier, pushTransport }: Services,
   { account, alerts, fleet }: NotificationSources,
 ) => {
-  let visibleThreadId: string | null = null;
-
   const withdrawAlert = (alertId: string) => ignoreFailure(notifier.withdraw(alertId));
 
   return {
@@ -52,18 +50,17 @@ export const createLiveNotifications = (
 
     handleMessage(message: ChatMessage): void {
       const vessel = fleet.getState().vesselsById.get(message.vesselId);
-      const isUnseen = message.senderKind === 'ship' && message.vesselId !== visibleThreadId;
-      if (vessel && isUnseen && !pushTransport.presentsInForeground) {
+      if (vessel && message.senderKind === 'ship' && !pushTransport.presentsInForeground) {
         ignoreFailure(notifier.show(buildChatNotification(message, vessel.name)));
       }
     },
 
     /** Names the vessel whose thread is on screen, or none. */
     setVisibleThread(vesselId: string | null): void {
-      const seenThreadId = vesselId ?? visibleThreadId;
-      visibleThreadId = vesselId;
-      if (seenThreadId) {
-        ignoreFailure(notifier.withdraw(getChatNotificationId(seenThreadId)));
+      const notificationId = vesselId && getChatNotificationId(vesselId);
+      notifier.mute(notificationId);
+      if (notificationId) {
+        ignoreFailure(notifier.withdraw(notificationId));
       }
     },
 

@@ -1,6 +1,5 @@
 import { AlertStatusSchema, type AlertType } from '@headland/contract';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles';
 import { STATUS_LABELS } from '../../utils/alertLabels';
 import type { AlertFilter } from '../../utils/alertList';
 import { FilterChips, type Choice } from '../common';
@@ -11,7 +10,7 @@ const STATUS_CHOICES: Choice<AlertFilter['status']>[] = [
 ];
 
 const TYPE_CHOICES: Choice<AlertType | undefined>[] = [
-  { value: undefined, label: 'All types' },
+  { value: undefined, label: 'Any' },
   { value: 'emergency', label: 'Emergency' },
   { value: 'crossTrack', label: 'Off route' },
   { value: 'bam', label: 'Bridge' },
@@ -41,5 +40,5 @@ export const AlertFilters = ({ filter, onChange }: AlertFiltersProps) => (
 );
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.xs },
+  filters: { gap: 6 },
 });

@@ -19,6 +19,6 @@ export const ChatButton = ({ unreadCount, isDisabled, onPress, style }: ChatButt
       isDisabled={isDisabled}
       onPress={onPress}
     />
-    <CountDot value={unreadCount} />
+    <CountDot value={unreadCount} fill="secondary" />
   </View>
 );

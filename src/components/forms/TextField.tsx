@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 2px ${colors.primaryLight}` },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 2px ${colors.errorTint}` },
   input: {
     ...typography.input,
     flex: 1,

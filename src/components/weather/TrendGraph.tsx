@@ -88,7 +88,7 @@ export const TrendGraph = ({ samples, endMs, preferences }: TrendGraphProps) => 
           <G transform={`translate(${MARGIN_LEFT} ${WIND_TOP})`}>
             <TrendPanel
               name="wind"
-              title={`Wind (${SPEED_UNIT_LABELS[speedUnit]})`}
+              title={`True wind (${SPEED_UNIT_LABELS[speedUnit]})`}
               color={colors.primary}
               samples={wind}
               startMs={startMs}

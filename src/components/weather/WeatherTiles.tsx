@@ -70,7 +70,7 @@ interface WeatherTilesProps {
 export const WeatherTiles = ({ sample, speedUnit }: WeatherTilesProps) => (
   <View style={styles.grid}>
     <WeatherTile
-      title="True wind"
+      title="Wind"
       icon={Wind}
       color="primary"
       value={formatSpeed(sample.windKn, speedUnit)}

@@ -10,14 +10,14 @@ import { useAlertCounts } from '../../hooks/useAlertList';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useSettingsHints } from '../../hooks/useSettingsHints';
 import { useTotalUnreadCount } from '../../hooks/useUnreadCount';
-import { colors, radii, sizes } from '../../styles';
+import { colors, radii, sizes, type ColorName } from '../../styles';
 import { formatCount } from '../../utils/units';
 import type { TabName } from '../routes';
 
 interface Tab {
   label: string;
   icon: LucideIcon;
-  badge?: { value: number | '!'; description: string };
+  badge?: { value: number | '!'; fill: ColorName; description: string };
 }
 
 const useTabs = (): Record<string, Tab> => {
@@ -29,17 +29,21 @@ const useTabs = (): Record<string, Tab> => {
     ShipsTab: {
       label: 'Ship List',
       icon: Ship,
-      badge: { value: unreadCount, description: formatCount(unreadCount, 'unread message') },
+      badge: {
+        value: unreadCount,
+        fill: 'secondary',
+        description: formatCount(unreadCount, 'unread message'),
+      },
     },
     AlertsTab: {
       label: 'Alert Inbox',
       icon: Bell,
-      badge: { value: openCount, description: `${openCount} open` },
+      badge: { value: openCount, fill: 'error', description: `${openCount} open` },
     },
     SettingsTab: {
       label: 'Settings',
       icon: Settings,
-      badge: { value: hasHints ? '!' : 0, description: 'has a warning' },
+      badge: { value: hasHints ? '!' : 0, fill: 'warningDark', description: 'has a warning' },
     },
   } satisfies Record<TabName, Tab>;
 };
@@ -59,7 +63,7 @@ const TabButton = ({ label, icon: Icon, badge, isActive, onPress }: TabButtonPro
   >
     <View style={[styles.disc, isActive && styles.activeDisc]}>
       <Icon size={sizes.icon} color={isActive ? colors.inverse : colors.ink} />
-      {badge && <CountDot value={badge.value} />}
+      {badge && <CountDot value={badge.value} fill={badge.fill} />}
     </View>
   </Touchable>
 );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../../styles';
+import { colors, radii, spacing, type ColorName } from '../../../styles';
 import { AppText } from '../AppText';
 
 const MAX_COUNT = 99;
@@ -7,12 +7,13 @@ const MAX_COUNT = 99;
 interface CountDotProps {
   /** A count, or `!` for a hint. Zero shows nothing. */
   value: number | '!';
+  fill: ColorName;
 }
 
 /** Sits on the top right corner of its parent, whose accessibility label must state the value. */
-export const CountDot = ({ value }: CountDotProps) =>
+export const CountDot = ({ value, fill }: CountDotProps) =>
   value === 0 ? null : (
-    <View style={styles.dot}>
+    <View style={[styles.dot, { backgroundColor: colors[fill] }]}>
       <AppText variant="captionStrong" color="inverse" allowFontScaling={false}>
         {value !== '!' && value > MAX_COUNT ? `${MAX_COUNT}+` : value}
       </AppText>
@@ -32,7 +33,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.surface,
-    backgroundColor: colors.error,
     pointerEvents: 'none',
   },
 });

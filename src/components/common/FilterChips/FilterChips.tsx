@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, spacing } from '../../../styles';
+import { colors, radii, spacing } from '../../../styles';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -22,7 +22,7 @@ export const FilterChips = <Value,>({
   value,
   onChange,
 }: ChoiceGroupProps<Value>) => (
-  <View role="radiogroup" aria-label={label} style={layout.wrappingRow}>
+  <View role="radiogroup" aria-label={label} style={styles.group}>
     {choices.map(choice => {
       const isSelected = choice.value === value;
       return (
@@ -43,11 +43,12 @@ export const FilterChips = <Value,>({
 );
 
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, minWidth: 136 },
   chip: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.border,

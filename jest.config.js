@@ -5,6 +5,7 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@notifee',
   '@shopify/flash-list',
+  'lucide-react-native',
   'standard-navigation',
   'uuid',
 ];
@@ -15,7 +16,10 @@ const appProject = {
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/setup/nativeModules.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/setup/nativeModules.ts',
+    '<rootDir>/__tests__/setup/failOnWarnings.ts',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };

@@ -3,6 +3,7 @@ import { DateSchema, TimestampInputSchema } from '../src';
 
 test.each([
   '2027-01-08T03:00:00Z',
+  '2027-01-08T03:00:00.000Z',
   '2027-01-08T03:00Z',
   '2027-01-08t03:00:00z',
   '2027-01-08 03:00:00Z',
@@ -13,6 +14,12 @@ test.each([
   '2027-01-07T23:30:00-03:30',
 ])('normalizes %s to UTC', text => {
   expect(v.parse(TimestampInputSchema, text)).toBe('2027-01-08T03:00:00.000Z');
+});
+
+test('normalizes hour 24 to the next day', () => {
+  expect(v.parse(TimestampInputSchema, '2027-01-07T24:00:00.000Z')).toBe(
+    '2027-01-08T00:00:00.000Z',
+  );
 });
 
 test('reads a short fraction as tenths of a second', () => {

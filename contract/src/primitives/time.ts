@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 const ISO_TIMESTAMP =
   /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+const NORMALIZED_TIMESTAMP = /^.{10}T(?!24).{8}\.\d{3}Z$/;
 const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
 
 // Date.parse rolls 30 February over into March instead of rejecting it.
@@ -39,7 +40,8 @@ export const TimestampInputSchema = v.pipe(
       addIssue({ message: 'Expected an ISO 8601 time with an offset, as in 2027-01-08T03:00:00Z' });
       return NEVER;
     }
-    return formatTimestamp(epochMs);
+    // Most units already send the normalized form, and formatting is the slower half.
+    return NORMALIZED_TIMESTAMP.test(dataset.value) ? dataset.value : formatTimestamp(epochMs);
   }),
 );
 

@@ -1,19 +1,22 @@
-import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { bundlePage } from './src/bridge/pageBundle';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, 'dist');
+const OUTPUT_DIRECTORY = path.resolve(process.argv[2] ?? path.join(__dirname, 'dist'));
 
 /** Builds a directory that needs only Node, since a ship may have no access to a registry. */
 const buildGateway = async (): Promise<void> => {
-  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await build({
     entryPoints: [path.join(__dirname, 'src/main.ts')],
     outfile: path.join(OUTPUT_DIRECTORY, 'gateway.js'),
     platform: 'node',
     target: 'node20',
     bundle: true,
+    // V8 keeps the source in memory. Names stay, so that stack traces can be read.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'external',
     external: ['esbuild'],
   });
   // ggencoder runs its self-test when the file that holds it is the process's entry point.
@@ -21,7 +24,7 @@ const buildGateway = async (): Promise<void> => {
   await writeFile(path.join(OUTPUT_DIRECTORY, 'package.json'), '{ "type": "commonjs" }\n');
 
   const pageDirectory = path.join(OUTPUT_DIRECTORY, 'public');
-  await mkdir(pageDirectory);
+  await mkdir(pageDirectory, { recursive: true });
   for (const [fileName, content] of await bundlePage()) {
     await writeFile(path.join(pageDirectory, fileName), content);
   }

@@ -23,6 +23,12 @@ test('passes the first fix and then one per interval', () => {
   expect(takeSeconds()).toEqual([0, 10, 20]);
 });
 
+test('passes a report that is slightly early', () => {
+  addRecord('position', 0);
+  addRecord('position', 9.9);
+  expect(takeSeconds()).toEqual([0, 9.9]);
+});
+
 test('thins each AIS target separately', () => {
   addRecord('aisTarget', 0, { mmsi: '1' });
   addRecord('aisTarget', 1, { mmsi: '2' });

@@ -2,19 +2,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { CleanupStack } from '../../../dev/cleanupStack';
 
 const WAIT_TIMEOUT_MS = 45_000;
 
-const cleanups: (() => unknown)[] = [];
-
-export const addCleanup = (cleanup: () => unknown) => cleanups.push(cleanup);
-
-/** Releases what a test has opened, in reverse order. */
-export const runCleanups = async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) {
-    await cleanup();
-  }
-};
+export const cleanupStack = new CleanupStack();
+export const addCleanup = (cleanup: () => unknown) => cleanupStack.addCleanup(cleanup);
+export const runCleanups = () => cleanupStack.close();
 
 export const createTemporaryDirectory = async () => {
   const directory = await mkdtemp(path.join(tmpdir(), 'headland-gateway-'));

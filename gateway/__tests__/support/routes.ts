@@ -20,3 +20,8 @@ export const SAMPLE_CHART = JSON.stringify({
     },
   ],
 });
+
+export const LARGE_CHART = JSON.stringify({
+  type: 'LineString',
+  coordinates: Array.from({ length: 5000 }, (_, index) => [index / 1000, 1.2345]),
+});

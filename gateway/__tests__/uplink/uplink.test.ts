@@ -3,14 +3,10 @@ import { pino } from 'pino';
 import { buildEndpoint } from '../../src/uplink/endpoint';
 import { createSocketConnector } from '../../src/uplink/socketConnection';
 import { runCleanups, waitUntil } from '../support/lifecycle';
+import { LARGE_CHART } from '../support/routes';
 import { buildAlf, buildRmc } from '../support/sentences';
 import { startShorePeer } from '../support/shorePeer';
 import { startGatewayWithPeer, startTestGateway } from '../support/testGateway';
-
-const LARGE_CHART = JSON.stringify({
-  type: 'LineString',
-  coordinates: Array.from({ length: 5000 }, (_, index) => [index / 1000, 1.2345]),
-});
 
 afterEach(runCleanups);
 

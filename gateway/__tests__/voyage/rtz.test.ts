@@ -76,6 +76,8 @@ test.each([
     `<route><waypoints>${'<waypoint/>'.repeat(2001)}</waypoints></route>`,
     'found 2001',
   ],
+  ['an endless tag', `<route ${'a'.repeat(100_000)}/>`, 'tag is longer than'],
+  ['endless white space in a tag', `<route${' '.repeat(3_000_000)}="1"/>`, 'Invalid'],
   ['deep nesting', '<a>'.repeat(100_000) + '</a>'.repeat(100_000), /nested/i],
   [
     'an archive that expands past the limit',

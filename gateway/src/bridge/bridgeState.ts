@@ -18,7 +18,7 @@ export type BridgeMessage = StoredMessage & { delivery: Delivery };
 /** The answer of `GET /api/state`: everything that the bridge page shows. */
 export interface BridgeState {
   shipTime: string;
-  link: LinkStatus & { lastAckAgeMs: number | null; queuedCount: number; shedCount: number };
+  link: LinkStatus & { lastAckAt: string | null; queuedCount: number; shedCount: number };
   inputs: InputStatus[];
   navigation: Motion & { coordinates: Coordinates | null; headingDeg: number | null };
   weather: WeatherSample;
@@ -38,7 +38,7 @@ export interface BridgeState {
 }
 
 export const buildBridgeState = (services: Services, knownChatRevision?: string): BridgeState => {
-  const { ship, uplink, outbox, voyage, voyageDirectory, clock } = services;
+  const { ship, uplink, outbox, voyage, voyageDirectory } = services;
   const nowMs = ship.clock.getTimeMs();
   const motion = ship.ownShip.getMotion();
   const coordinates = ship.ownShip.getCoordinates();
@@ -54,7 +54,7 @@ export const buildBridgeState = (services: Services, knownChatRevision?: string)
     shipTime: formatTimestamp(nowMs),
     link: {
       ...uplink.status,
-      lastAckAgeMs: uplink.lastAckAtMs === null ? null : clock() - uplink.lastAckAtMs,
+      lastAckAt: uplink.lastAckAtMs === null ? null : formatTimestamp(uplink.lastAckAtMs),
       queuedCount: outbox.countRecords(),
       shedCount: outbox.countShedRecords(),
     },

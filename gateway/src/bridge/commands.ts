@@ -2,6 +2,7 @@ import {
   ChatBodySchema,
   createTypedTextSchema,
   LIMITS,
+  parseTimestamp,
   TimestampInputSchema,
   UuidSchema,
 } from '@headland/contract';
@@ -40,7 +41,13 @@ export const COMMAND_SCHEMAS = {
       createTypedTextSchema(LIMITS.nameLength),
       v.nonEmpty('Enter the destination.'),
     ),
-    eta: v.nullable(v.message(TimestampInputSchema, 'Enter a full date and time.')),
+    eta: v.nullable(
+      v.pipe(
+        v.string(),
+        v.check(text => parseTimestamp(text) !== null, 'Enter a full date and time.'),
+        TimestampInputSchema,
+      ),
+    ),
   }),
   markArrival: v.object({}),
   reportSeaState: v.pipe(

@@ -8,6 +8,8 @@ import { LineSplitter } from './lineSplitter';
 const MAX_SKIPPED_MEGABYTES = 16;
 /** How far the first date is looked for before the clock's is taken. */
 const MAX_LOOKAHEAD_BYTES = 1024 * 1024;
+/** Small steps keep few objects alive across a garbage collection, so the heap does not grow. */
+const LINES_PER_STEP = 128;
 
 const hasDate = (line: string): boolean =>
   parseLine(line).sentences.some(({ formatter, data }) => {
@@ -29,8 +31,12 @@ export async function* readRecording(
     byteCount += chunk.length;
     const newLines = splitter.splitChunk(chunk);
     lines = lines.concat(newLines);
-    isLookingAhead &&= byteCount < MAX_LOOKAHEAD_BYTES && !newLines.some(hasDate);
     if (!isLookingAhead) {
+      while (lines.length > 0) {
+        yield decoder.decodeLines(lines.splice(0, LINES_PER_STEP));
+      }
+    } else if (byteCount >= MAX_LOOKAHEAD_BYTES || newLines.some(hasDate)) {
+      isLookingAhead = false;
       yield decoder.decodeLines(lines.splice(0));
     }
     if (splitter.partialLength > MAX_SKIPPED_MEGABYTES * 1024 * 1024) {

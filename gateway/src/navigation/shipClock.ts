@@ -1,3 +1,4 @@
+import { formatTimestamp } from '@headland/contract';
 import type { Clock } from '../clock';
 import type { FeedMode } from '../feed/feedCalendar';
 
@@ -6,6 +7,7 @@ export class ShipClock {
   private feedMs: number;
   private clockMs: number;
   private hasFix = false;
+  private formatted = { timeMs: NaN, timestamp: '' };
 
   constructor(
     private readonly mode: FeedMode,
@@ -17,6 +19,15 @@ export class ShipClock {
 
   readonly getTimeMs: Clock = () =>
     this.mode === 'live' ? this.feedMs + this.clock() - this.clockMs : this.feedMs;
+
+  /** Cached, since a recording dates many records with one time and formatting is slow. */
+  getTimestamp(): string {
+    const timeMs = this.getTimeMs();
+    if (timeMs !== this.formatted.timeMs) {
+      this.formatted = { timeMs, timestamp: formatTimestamp(timeMs) };
+    }
+    return this.formatted.timestamp;
+  }
 
   setFixTime(atMs: number): void {
     this.hasFix = true;

@@ -1,4 +1,4 @@
-import { formatTimestamp, type RecordOfKind } from '@headland/contract';
+import type { RecordOfKind } from '@headland/contract';
 import type { AisMessage, AisVoyage } from '../ais/aisMessage';
 import type { AlertContext } from '../alerts/alertRegister';
 import { BoundedMap } from '../boundedMap';
@@ -43,7 +43,7 @@ export class ShipState {
   ) {
     this.clock = new ShipClock(mode, clock);
     this.ownShip = new OwnShip(this.clock, listener.onTelemetry);
-    this.weather = new WeatherSensors(this.ownShip, this.clock.getTimeMs, listener.onTelemetry);
+    this.weather = new WeatherSensors(this.ownShip, this.clock, listener.onTelemetry);
   }
 
   getAlertContext(): AlertContext {
@@ -107,7 +107,7 @@ export class ShipState {
     if (position && mmsi !== this.ownMmsi) {
       this.listener.onTelemetry({
         kind: 'aisTarget',
-        at: formatTimestamp(this.clock.getTimeMs()),
+        at: this.clock.getTimestamp(),
         mmsi,
         name: this.targetNames.get(mmsi) ?? null,
         lat: roundDecimals(position.lat, 5),

@@ -1,9 +1,9 @@
-import { formatTimestamp, MINUTE_MS, type RecordOfKind } from '@headland/contract';
-import type { Clock } from '../clock';
+import { MINUTE_MS, type RecordOfKind } from '@headland/contract';
 import type { CurrentReading, WindReading } from '../sentences';
 import type { OwnShip } from './ownShip';
 import { roundDirection, roundSpeed } from './rounding';
 import { Sensor } from './sensor';
+import type { ShipClock } from './shipClock';
 import { computeTrueWind, convertBowAngle, UNKNOWN_FLOW, type Flow } from './trueWind';
 
 const SENSOR_TIMEOUT_MS = MINUTE_MS;
@@ -18,7 +18,7 @@ export class WeatherSensors {
 
   constructor(
     private readonly ownShip: OwnShip,
-    private readonly shipClock: Clock,
+    private readonly shipClock: ShipClock,
     private readonly onRecord: (record: RecordOfKind<'weather'>) => void,
   ) {}
 
@@ -35,12 +35,12 @@ export class WeatherSensors {
   }
 
   buildRecord(): RecordOfKind<'weather'> {
-    const nowMs = this.shipClock();
+    const nowMs = this.shipClock.getTimeMs();
     const wind = this.wind.readValue(nowMs) ?? UNKNOWN_FLOW;
     const current = this.current.readValue(nowMs) ?? UNKNOWN_FLOW;
     return {
       kind: 'weather',
-      at: formatTimestamp(nowMs),
+      at: this.shipClock.getTimestamp(),
       windKn: roundSpeed(wind.speedKn),
       windDirDeg: roundDirection(wind.directionDeg),
       waveM: null,
@@ -56,7 +56,7 @@ export class WeatherSensors {
     const isSelected = sensor.offerSample({
       source: `${source}/${rank}`,
       rank: isComplete ? rank : rank + INCOMPLETE_RANK_PENALTY,
-      atMs: this.shipClock(),
+      atMs: this.shipClock.getTimeMs(),
       value: isKnown ? flow : null,
     });
     if (isSelected && isKnown) {

@@ -12,6 +12,8 @@ interface Report {
 }
 
 const MAX_SUBJECTS = 20_000;
+/** A source that reports once per interval would otherwise lose each slightly early report. */
+const JITTER_RATIO = 0.02;
 const MAX_GRACE_MS = 15 * SECOND_MS;
 
 const getSubject = (record: TelemetryRecord): string =>
@@ -41,11 +43,10 @@ export class ReportThrottle {
   addRecord(record: TelemetryRecord): void {
     const subject = getSubject(record);
     const lastReport = this.lastReports.get(subject);
+    const minElapsedMs = this.intervalsMs[record.kind] * (1 - JITTER_RATIO);
     if (!lastReport) {
       this.markDue(record, 0);
-    } else if (
-      Math.abs(Date.parse(record.at) - lastReport.recordMs) >= this.intervalsMs[record.kind]
-    ) {
+    } else if (Math.abs(Date.parse(record.at) - lastReport.recordMs) >= minElapsedMs) {
       this.markDue(record, record.kind === 'position' ? 0 : this.getGraceMs(record));
     } else {
       this.withheldRecords.set(subject, record);

@@ -6,6 +6,10 @@ import { getErrorMessage } from '../errors';
 export type XmlElement = Record<string, unknown>;
 
 const MAX_NESTING_DEPTH = 50;
+const MAX_TAG_LENGTH = 65_536;
+const OVERLONG_TAG = new RegExp(`<[^<>]{${MAX_TAG_LENGTH}}`);
+/** The validator's time grows with the square of a run of white space inside a tag. */
+const LONG_WHITE_SPACE = /\s{100,}/g;
 
 const parser = new XMLParser({
   ignoreAttributes: false,
@@ -27,7 +31,10 @@ const convertNode = (node: unknown): XmlElement => (isElement(node) ? node : {})
 
 /** The parser alone accepts a truncated document, so the syntax is validated first. */
 export const parseXml = (text: string): XmlElement => {
-  const xml = text.trim();
+  const xml = text.trim().replace(LONG_WHITE_SPACE, ' ');
+  if (OVERLONG_TAG.test(xml)) {
+    throw new Error(`An XML tag is longer than ${MAX_TAG_LENGTH} characters`);
+  }
   try {
     SyntaxValidator.validate(xml);
     return convertNode(parser.parse(xml));

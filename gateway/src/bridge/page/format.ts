@@ -1,4 +1,4 @@
-import { formatDirection, HOUR_MS, MINUTE_MS, SECOND_MS, UNKNOWN_VALUE } from '@headland/contract';
+import { formatDirection, formatSpeed } from '@headland/contract';
 
 const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
@@ -16,23 +16,12 @@ export const formatInteger = (value: number): string => Math.round(value).toLoca
 export const formatCount = (count: number, noun: string): string =>
   `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 
-export const formatMeasurement = (value: number | null, unit: string): string =>
-  value === null ? UNKNOWN_VALUE : `${value.toFixed(1)} ${unit}`;
-
 /** Formats a wind or a current, as in `12.0 kn from 270°`. */
 export const formatFlow = (
   speedKn: number | null,
   preposition: string,
   directionDeg: number | null,
 ): string => {
-  const speed = formatMeasurement(speedKn, 'kn');
+  const speed = formatSpeed(speedKn, 'kn');
   return directionDeg === null ? speed : `${speed} ${preposition} ${formatDirection(directionDeg)}`;
-};
-
-export const formatAge = (ageMs: number): string => {
-  if (ageMs < MINUTE_MS) {
-    return `${Math.max(0, Math.floor(ageMs / SECOND_MS))} s ago`;
-  }
-  const minutes = `${Math.floor((ageMs % HOUR_MS) / MINUTE_MS)} m ago`;
-  return ageMs < HOUR_MS ? minutes : `${Math.floor(ageMs / HOUR_MS)} h ${minutes}`;
 };

@@ -5,7 +5,7 @@ import { Badge, type BadgeProps } from '../components/Badge';
 import { Notice } from '../components/Notice';
 import { Readouts } from '../components/Readouts';
 import { Section } from '../components/Section';
-import { formatAge, formatCount, formatInteger } from '../format';
+import { formatCount, formatDateTime, formatInteger } from '../format';
 
 const INPUT_BADGES: Record<InputStatus['state'], BadgeProps> = {
   receiving: { tone: 'good', label: 'Receiving' },
@@ -49,8 +49,7 @@ export const LinkSection = ({ link, inputs }: Pick<BridgeState, 'link' | 'inputs
       )}
       <Readouts
         rows={{
-          'Last delivery':
-            link.lastAckAgeMs === null ? UNKNOWN_VALUE : formatAge(link.lastAckAgeMs),
+          'Last delivery': link.lastAckAt ? formatDateTime(link.lastAckAt) : UNKNOWN_VALUE,
           'Waiting to send': formatCount(link.queuedCount, 'report'),
         }}
       />

@@ -1,8 +1,9 @@
+import { formatHeight } from '@headland/contract';
 import type { BridgeState } from '../../bridgeState';
 import { Field } from '../components/Field';
 import { Notice } from '../components/Notice';
 import { Section } from '../components/Section';
-import { formatDateTime, formatMeasurement } from '../format';
+import { formatDateTime } from '../format';
 import { submitCommand, useForm } from '../hooks/useForm';
 
 export const SeaStateSection = ({ seaState }: Pick<BridgeState, 'seaState'>) => {
@@ -13,7 +14,7 @@ export const SeaStateSection = ({ seaState }: Pick<BridgeState, 'seaState'>) => 
     <Section title="Observed sea">
       <p class="muted" role="status">
         {seaState
-          ? `Waves ${formatMeasurement(seaState.waveM, 'm')}, swell ${formatMeasurement(seaState.swellM, 'm')}, observed ${formatDateTime(seaState.at)}.`
+          ? `Waves ${formatHeight(seaState.waveM)}, swell ${formatHeight(seaState.swellM)}, observed ${formatDateTime(seaState.at)}.`
           : 'Nothing reported in the last 4 hours.'}
       </p>
       <form class="stack" {...formProps}>

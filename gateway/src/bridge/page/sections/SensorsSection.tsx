@@ -2,13 +2,14 @@ import {
   formatDirection,
   formatLatitude,
   formatLongitude,
+  formatSpeed,
   UNKNOWN_VALUE,
 } from '@headland/contract';
 import type { BridgeState } from '../../bridgeState';
 import { Notice } from '../components/Notice';
 import { Readouts } from '../components/Readouts';
 import { Section } from '../components/Section';
-import { formatFlow, formatMeasurement } from '../format';
+import { formatFlow } from '../format';
 
 export const SensorsSection = ({
   navigation,
@@ -24,7 +25,7 @@ export const SensorsSection = ({
         rows={{
           Latitude: coordinates ? formatLatitude(coordinates.lat) : UNKNOWN_VALUE,
           Longitude: coordinates ? formatLongitude(coordinates.lon) : UNKNOWN_VALUE,
-          'Speed over ground': formatMeasurement(sogKn, 'kn'),
+          'Speed over ground': formatSpeed(sogKn, 'kn'),
           'Course over ground': formatDirection(cogDeg),
           Heading: formatDirection(headingDeg),
           'True wind': formatFlow(weather.windKn, 'from', weather.windDirDeg),

@@ -24,7 +24,7 @@ export const StatusStrips = ({ emergencies, unreadCount, isUnreachable }: Status
       )}
       {newest && (
         <a class="strip alarm" href="#emergency">
-          {emergencies.length > 1 ? `${emergencies.length} emergencies` : 'Emergency'}:{' '}
+          {emergencies.length > 1 ? `${emergencies.length} emergencies` : 'Emergency'} ·{' '}
           {newest.text}
         </a>
       )}

@@ -2,7 +2,8 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  height: clamp(240px, 100vh - 560px, 560px);
+  min-height: 160px;
+  max-height: clamp(240px, 100vh - 560px, 560px);
   padding: 12px;
   overflow-y: auto;
   border-radius: 8px;

@@ -1,0 +1,106 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { HOUR_MS } from '@headland/contract';
+import { runQuery } from '../../dev/database';
+import { spawnGateway } from './support/gatewayProcess';
+import { cleanupStack, createTemporaryDirectory, runCleanups } from './support/lifecycle';
+import { startServerWithVessel } from './support/realServer';
+import { LARGE_CHART } from './support/routes';
+import { startSatelliteLink } from './support/satelliteLink';
+import { buildAlf, buildRmc, buildSentence } from './support/sentences';
+import { startShorePeer } from './support/shorePeer';
+import { createBridgeClient } from './support/testGateway';
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'headland-gateway-build-'));
+
+beforeAll(() => {
+  execFileSync(process.execPath, [
+    '--import',
+    'tsx',
+    path.join(__dirname, '../build.ts'),
+    outputDirectory,
+  ]);
+});
+afterEach(runCleanups);
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+const spawnBuiltGateway = (serverUrl, unitKey, dataDirectory) =>
+  spawnGateway(
+    [
+      'run',
+      '--server',
+      serverUrl,
+      '--input',
+      '-',
+      '--data-dir',
+      dataDirectory,
+      '--bridge-port',
+      '0',
+    ],
+    { UNIT_KEY: unitKey },
+    [path.join(outputDirectory, 'main.js')],
+  );
+
+const drainOutbox = (...args) => {
+  const { child, result } = spawnBuiltGateway(...args);
+  child.stdin.end();
+  return result;
+};
+
+test('serves the bridge page from outside the checkout', async () => {
+  const { url, unitKey } = await startShorePeer();
+  const bridgeUrl = await spawnBuiltGateway(
+    url,
+    unitKey,
+    await createTemporaryDirectory(),
+  ).waitForBridgeUrl();
+  expect(await (await fetch(`${bridgeUrl}/main.js`)).text()).toContain('Raise emergency');
+});
+
+test('the server stores a chart that is too large for the socket', async () => {
+  const { url, unitKey, databaseUrl } = await startServerWithVessel(cleanupStack);
+  const dataDirectory = await createTemporaryDirectory();
+  mkdirSync(path.join(dataDirectory, 'voyage'));
+  writeFileSync(path.join(dataDirectory, 'voyage/chart.geojson'), LARGE_CHART);
+  await drainOutbox(url, unitKey, dataDirectory);
+  expect(await runQuery(databaseUrl, 'select kind from user_chart_objects')).toEqual([
+    { kind: 'line' },
+  ]);
+});
+
+test('after nine hours without a link and a kill, the emergency arrives first and each record once', async () => {
+  const { url, unitKey, databaseUrl } = await startServerWithVessel(cleanupStack);
+  const link = await startSatelliteLink(cleanupStack, url);
+  const dataDirectory = await createTemporaryDirectory();
+  const expectedCounts = { positions: 9 * 360, samples: 9 * 12, occurrences: 2 };
+  const startMs = Date.now() - 9 * HOUR_MS;
+
+  link.isUp = false;
+  const gateway = spawnBuiltGateway(link.url, unitKey, dataDirectory);
+  const bridge = createBridgeClient(await gateway.waitForBridgeUrl());
+  const lines = Array.from({ length: expectedCounts.positions }, (_, index) => [
+    buildRmc({ atMs: startMs + index * 10_000 }),
+    ...(index % 30 === 0 ? [buildSentence('WIMWD,270,T,,M,20,N,,M')] : []),
+  ]).flat();
+  gateway.child.stdin.write(`${[buildAlf(), ...lines].join('\n')}\n`);
+  await bridge.waitForState(state => state.link.queuedCount === lines.length + 1);
+  await bridge.sendCommand('raiseEmergency', { text: 'Fire' });
+  await gateway.killProcess();
+
+  link.isUp = true;
+  await drainOutbox(link.url, unitKey, dataDirectory);
+
+  // xmin is the id of the transaction that wrote a row.
+  const [stored] = await runQuery(
+    databaseUrl,
+    `select
+       (select count(*)::int from position_reports) as positions,
+       (select count(*)::int from weather_samples) as samples,
+       (select sum(occurrence_count)::int from alerts) as occurrences,
+       (select xmin::text::bigint from alerts where type = 'emergency')
+         < (select min(xmin::text::bigint) from position_reports) as "isEmergencyFirst"`,
+  );
+  expect(stored).toEqual({ ...expectedCounts, isEmergencyFirst: true });
+});

@@ -36,6 +36,19 @@ const formatDependencyLicences = (): string =>
     })
     .join('\n');
 
+/** Omits the errors of proxied sockets, which Vite logs whenever a browser tab closes. */
+const createLogger = (): vite.Logger => {
+  const logger = vite.createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error: (message, options) => {
+      if (!message.includes('ws proxy')) {
+        logger.error(message, options);
+      }
+    },
+  };
+};
+
 const buildConfig = (
   entry: PreviewEntry,
   mode: 'development' | 'production',
@@ -46,7 +59,7 @@ const buildConfig = (
   publicDir: path.join(REPOSITORY_DIRECTORY, 'assets/images'),
   cacheDir: path.join(DEV_DATA_DIRECTORY, 'vite', entry),
   logLevel: 'warn',
-  clearScreen: false,
+  customLogger: createLogger(),
   define: {
     global: 'globalThis',
     __DEV__: String(mode === 'development'),
@@ -107,7 +120,8 @@ export const buildProductionPreview = async (outputDirectory: string): Promise<v
       outDir: outputDirectory,
       emptyOutDir: true,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+      // The libraries' 'use client' directives matter only to server rendering.
+      rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { moduleLevelDirective: false } },
     },
   });
 };

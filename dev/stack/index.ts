@@ -1,3 +1,4 @@
 export * from './backend';
+export * from './phone';
 export * from './shipClient';
 export * from './shoreClient';

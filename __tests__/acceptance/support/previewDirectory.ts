@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const getPreviewDirectory = project => path.join(project.outputDir, 'preview');

@@ -38,7 +38,11 @@ void runUntilSignal(async cleanup => {
   const previewPort = await readFreePort('PREVIEW_PORT');
   const bridgePort = await readFreePort('BRIDGE_PORT');
   const databaseName = getDevDatabaseName();
-  const parentDirectory = path.join(DEV_DATA_DIRECTORY, 'gateway');
+  const parentDirectory = path.join(
+    DEV_DATA_DIRECTORY,
+    'gateway',
+    encodeURIComponent(databaseName),
+  );
 
   if (options.reset) {
     await dropDatabase(databaseName);

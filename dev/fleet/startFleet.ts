@@ -43,7 +43,8 @@ const backfillShip = async (
   const afterMs = Math.max(lastFixMs, untilMs - LIMITS.trackHours * HOUR_MS);
   await uploadRecords(server.url, ship.unitKey, [
     ...buildTelemetryRecords(ship.simulation, afterMs, untilMs),
-    ...buildVoyageRecords(ship.simulation, untilMs),
+    // The gateway keeps its own voyage, which may have been edited on the bridge page.
+    ...(ship.definition === SHIPS.gateway ? [] : buildVoyageRecords(ship.simulation, untilMs)),
   ]);
 };
 

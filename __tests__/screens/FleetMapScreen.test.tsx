@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@headland/contract';
 import { screen, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { ListMapCanvas } from '../../dev/app/map/ListMapCanvas';
-import { buildAlert, buildPosition, buildVessel } from '../../dev/fixtures';
+import { buildAlert, buildPosition, buildVessel, createId } from '../../dev/fixtures';
 import { createStandIns } from '../../dev/standIns';
 import { NetworkError } from '../../src/services';
 import { buildVoyageData, getMarker, listIcons, pressMap } from '../setup/map';
@@ -89,9 +90,20 @@ describe('the vessel card', () => {
     await pressControl(/^Kittiwake, data/);
 
     restoreRoute();
-    await pressControl('Try again');
+    await pressControl('Could not load the route. Try again');
 
     expect(screen.getByTestId('map-route')).toBeOnTheScreen();
+  });
+
+  test("does not draw an earlier voyage's route when the new one fails to load", async () => {
+    const { api, data, socket } = await openCard(buildVoyageData());
+    const [vessel] = data.vessels;
+
+    api.failRoute('getVoyage', new Error('Unexpected reply'));
+    vessel.voyage = { ...vessel.voyage, routeId: createId() };
+    await runAction(() => socket.emitFrame({ type: 'fleet.changed' }));
+
+    expect(screen.queryByTestId('map-route')).toBeNull();
   });
 
   test('shows a suspect position beside the last trusted fix and its age', async () => {
@@ -119,6 +131,19 @@ describe('the vessel card', () => {
 
     expect(queryCard()).toBeNull();
     expect(screen.queryByTestId('map-route')).toBeNull();
+  });
+
+  test("closes on Android's back button", async () => {
+    await renderSignedInApp(buildVoyageData());
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl(/^Kittiwake, data/);
+    platform.restore();
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+    await runAction(handleBackPress);
+
+    expect(queryCard()).toBeNull();
   });
 
   test('closes when the vessel leaves the fleet', async () => {

@@ -30,7 +30,7 @@ export type LineKind = keyof typeof LINE_STROKES;
 
 export const AREA_STYLES = {
   corridor: { fillColor: 'rgba(255, 255, 255, 0.3)', strokeColor: 'rgba(0, 124, 145, 0.7)' },
-  chartArea: { fillColor: 'rgba(245, 124, 0, 0.2)', strokeColor: colors.warningDark },
+  chartArea: { fillColor: 'rgba(255, 204, 128, 0.55)', strokeColor: colors.warningDark },
 } as const;
 export type AreaKind = keyof typeof AREA_STYLES;
 export const AREA_STROKE_WIDTH = 1;

@@ -76,10 +76,10 @@ export class CoastlineLayer extends GridLayer {
       // Continues Antarctica below the edge of the projection.
       tile.style.borderBottom = `${2 * TILE_SIZE}px solid ${BASE_MAP_COLORS.land}`;
     }
-    // One tile a frame keeps the page responsive.
+    // One tile a task keeps the page responsive.
     this.paintQueue = this.paintQueue.then(async () => {
       if (tile.isConnected) {
-        await new Promise(requestAnimationFrame);
+        await new Promise(resolve => setTimeout(resolve));
         paintTile(tile, coords);
         done(undefined, tile);
       }

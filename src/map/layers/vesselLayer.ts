@@ -57,7 +57,7 @@ const buildTrustedFixMarker = (name: string, fix: Position, nowMs: number): Scen
   lat: fix.lat,
   lon: fix.lon,
   icon: 'trustedFix',
-  priority: MARKER_PRIORITY.vessel,
+  priority: MARKER_PRIORITY.selected,
   crowding: 'keep',
   label: `Trusted ${formatAge(fix.at, nowMs)}`,
   accessibilityLabel: `Last trusted fix of ${name}`,

@@ -93,8 +93,12 @@ export const layOutLabels = (
     const candidates = listLabelBoxes(point, offset, estimateLabelWidth(text)).filter(
       ({ box }) => containsBox(clearArea, box) && isClearOf(box, textBoxes),
     );
-    const fallback = isExempt ? candidates[0] : undefined;
-    const candidate = candidates.find(({ box }) => isClearOf(box, markerBoxes)) ?? fallback;
+    const findSideClearOf = (obstacles: ScreenBox[]) =>
+      candidates.find(({ box }) => isClearOf(box, obstacles));
+    const fallback = isExempt
+      ? (findSideClearOf(markerBoxes.slice(0, index)) ?? candidates[0])
+      : undefined;
+    const candidate = findSideClearOf(markerBoxes) ?? fallback;
     if (candidate) {
       const { id, lat, lon, isPressable } = marker;
       labels.push({

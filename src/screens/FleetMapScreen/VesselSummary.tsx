@@ -1,6 +1,6 @@
-import { UNKNOWN_VALUE } from '@headland/contract';
+import { formatSpeed, UNKNOWN_VALUE } from '@headland/contract';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, Button, Notice } from '../../components/common';
+import { AppText, Badge, Button } from '../../components/common';
 import { FreshnessBadge } from '../../components/fleet/FreshnessBadge';
 import { SelectionHeader } from '../../components/map';
 import { usePreferences } from '../../hooks/useAccount';
@@ -39,15 +39,14 @@ export const VesselSummary = ({
 }: VesselSummaryProps) => {
   const vessel = useVessel(vesselId);
   const { emergency, isOffRoute } = useAlertFlags(vesselId);
-  const { timeMode } = usePreferences();
+  const { speedUnit, timeMode } = usePreferences();
   const nowMs = useNow();
   if (!vessel) {
     return null;
   }
   const { name, voyage, lastReceivedAt, position, trustedPosition } = vessel;
   const freshness = getFreshness(lastReceivedAt, nowMs);
-  const isRouteMissing =
-    activeRoute.status === 'failed' && voyage?.active && voyage.routeId !== null;
+  const speedKn = position?.sogKn ?? null;
 
   return (
     <>
@@ -58,6 +57,7 @@ export const VesselSummary = ({
         {isOffRoute && <Badge label="Off route" fill="warning" />}
         {position?.suspect && <Badge label="Position suspect" fill="suspect" />}
         {lastReceivedAt && <FreshnessBadge freshness={freshness} />}
+        {speedKn !== null && <Badge label={formatSpeed(speedKn, speedUnit)} fill="border" />}
         {!position && <Badge label="No position" fill="border" />}
         {voyage?.active === false && <Badge label="Arrived" fill="border" />}
       </View>
@@ -70,11 +70,11 @@ export const VesselSummary = ({
         value={trustedPosition && formatAge(trustedPosition.at, nowMs)}
       />
       <Button label="Details" onPress={onDetails} style={styles.details} />
-      {isRouteMissing && (
-        <Notice
-          tone="warning"
-          message="Could not load the route."
-          action={{ label: 'Try again', onPress: activeRoute.retry }}
+      {activeRoute.status === 'failed' && (
+        <Button
+          variant="text"
+          label="Could not load the route. Try again"
+          onPress={activeRoute.retry}
         />
       )}
     </>
@@ -82,6 +82,6 @@ export const VesselSummary = ({
 };
 
 const styles = StyleSheet.create({
-  badges: { marginTop: -spacing.xs, marginBottom: spacing.xxs },
+  badges: { marginTop: -spacing.xxs, marginBottom: spacing.xxs },
   details: { marginTop: spacing.xxs },
 });

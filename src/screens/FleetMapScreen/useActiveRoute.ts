@@ -12,18 +12,25 @@ export interface ActiveRoute extends Pick<LoadState, 'retry'> {
 
 /** Loads the route that the selected vessel is sailing. */
 export const useActiveRoute = (vesselId: string | null): ActiveRoute => {
-  const { details } = useStores();
+  const { fleet, details } = useStores();
+  const activeRouteId = useStore(fleet, state => {
+    const voyage = vesselId ? state.vesselsById.get(vesselId)?.voyage : null;
+    return voyage?.active ? voyage.routeId : null;
+  });
   const entry = useStore(details, state => (vesselId ? state.entries.get(vesselId) : undefined));
   const loadVoyage = useCallback(async () => {
-    if (vesselId) {
+    if (vesselId && activeRouteId) {
       await details.getState().loadVoyage(vesselId);
     }
-  }, [details, vesselId]);
-  const { error, retry } = useLoad(loadVoyage, entry?.changeCounts?.voyage);
+  }, [details, vesselId, activeRouteId]);
+  const { isLoaded, error, retry } = useLoad(loadVoyage, entry?.changeCounts?.voyage);
 
-  if (!entry?.voyage) {
-    return { status: error ? 'failed' : 'loading', route: null, retry };
+  if (!activeRouteId) {
+    return { status: 'ready', route: null, retry };
   }
-  const { voyage, route } = entry.voyage;
-  return { status: 'ready', route: voyage?.active ? route : null, retry };
+  // A cached route can belong to an earlier voyage.
+  const route = entry?.voyage?.route ?? null;
+  return isLoaded || route?.id === activeRouteId
+    ? { status: 'ready', route, retry }
+    : { status: error ? 'failed' : 'loading', route: null, retry };
 };

@@ -6,6 +6,7 @@ import {
   type AisTarget,
   type Position,
 } from '@headland/contract';
+import { AppText } from '../../../components/common';
 import { ReadoutColumns, SelectionHeader } from '../../../components/map';
 import { usePreferences } from '../../../hooks/useAccount';
 import { useNow } from '../../../hooks/useNow';
@@ -28,6 +29,11 @@ export const TargetDetails = ({ target, ownFix, onClose }: TargetDetailsProps) =
         subtitle={`MMSI ${target.mmsi} · heard ${formatAge(target.at, nowMs)}`}
         onClose={onClose}
       />
+      {ownFix.suspect && (
+        <AppText variant="captionStrong" color="suspect">
+          Range and bearing are from a suspect position.
+        </AppText>
+      )}
       <ReadoutColumns
         readouts={{
           Speed: formatSpeed(target.sogKn, speedUnit),

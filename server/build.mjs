@@ -15,6 +15,10 @@ await build({
   // Each dynamic import becomes a file, so that a command loads only what it runs.
   splitting: true,
   chunkNames: 'chunks/[name]-[hash]',
+  // V8 keeps the source in memory. Names stay, so that stack traces remain readable.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   format: 'esm',
   platform: 'node',
   target: 'node20',

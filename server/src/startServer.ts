@@ -111,7 +111,8 @@ const startParts = async (
   const endpoints = [
     createLiveEndpoint(urgent),
     createPushEndpoint(urgent),
-    createUplinkEndpoint(urgent, pipeline),
+    // A whole fleet can reconnect at once, and its key checks must not queue ahead of an alert.
+    createUplinkEndpoint(requests, pipeline),
   ];
   cleanups.push(attachSocketEndpoints(app.server, endpoints, { logger, metrics }).close);
   cleanups.push(() => pipeline.drain());

@@ -1,9 +1,11 @@
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildAlert, PASSWORD, setUpTestBed, waitUntil } from '../support';
+import { startApnsServer } from '../support/apnsServer';
+import { startDatabaseProxy } from '../support/tcpProxy';
 
 const bed = setUpTestBed();
 const outputDirectory = mkdtempSync(join(tmpdir(), 'headland-server-'));
@@ -27,8 +29,8 @@ const runCommand = (commandLine, { input, env } = {}) =>
 
 const readResult = (commandLine, options) => JSON.parse(runCommand(commandLine, options).stdout);
 
-const spawnServer = async () => {
-  const child = spawn(process.execPath, ['main.mjs', 'serve'], getOptions());
+const spawnServer = async env => {
+  const child = spawn(process.execPath, ['main.mjs', 'serve'], getOptions(env));
   bed.addCleanup(() => child.kill('SIGKILL'));
   let output = '';
   child.stdout.on('data', data => (output += data));
@@ -72,6 +74,13 @@ test('set-user prints the changed user', async () => {
   });
 });
 
+test('reset-password lets a locked-out administrator sign in', async () => {
+  const { email } = (await bed.addFleet()).admin;
+  const { oneTimePassword: password } = readResult(`reset-password --email ${email}`);
+  const { user } = await bed.createClient().call('signIn', { body: { email, password } });
+  expect(user.mustChangePassword).toBe(true);
+});
+
 test.each([
   ['add-org', {}, '--name'],
   ['set-user --email nobody@example.com', {}, 'User not found'],
@@ -109,4 +118,31 @@ test("a kill between an alert's commit and its push loses no push and doubles no
       { notification: { channel: 'emergency' } },
     ]);
   }
+});
+
+test('a server with an APNs key survives a database outage and sends pushes after it', async () => {
+  const [apns, proxy] = [await startApnsServer(), await startDatabaseProxy(bed.getDatabaseUrl())];
+  bed.addCleanup(apns.close);
+  bed.addCleanup(proxy.close);
+  const { key, ca, keyId, teamId, host, port } = apns.config;
+  writeFileSync(join(outputDirectory, 'key.p8'), key);
+  writeFileSync(join(outputDirectory, 'ca.pem'), ca);
+  const server = await spawnServer({
+    DATABASE_URL: proxy.databaseUrl,
+    APNS_KEY_FILE: 'key.p8',
+    APNS_CA_FILE: 'ca.pem',
+    APNS_KEY_ID: keyId,
+    APNS_TEAM_ID: teamId,
+    APNS_HOST: host,
+    APNS_PORT: port,
+  });
+  const client = bed.createClient((await bed.addFleet()).user.token, server);
+  await client.call('registerPushToken', { body: { platform: 'ios', token: 'ab12' } });
+
+  proxy.cut();
+  await waitUntil(() => client.getErrorCode('getHealth'));
+  proxy.restore();
+  await waitUntil(async () => !(await client.getErrorCode('sendTestNotification')));
+
+  expect((await waitUntil(() => apns.listRequests('ab12')[0])).payload.kind).toBe('test');
 });

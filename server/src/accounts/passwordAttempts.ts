@@ -40,10 +40,10 @@ export const reserveAttempt = (context: Context, attempt: PasswordAttempt): Prom
     await sql`select pg_advisory_xact_lock(hashtextextended(${emailHash}, 0))`.execute(db);
     const failures = await db
       .selectFrom('passwordAttempts')
-      .select(({ fn, and }) => [
-        fn.countAll<number>().filterWhere(and({ emailHash })).as('accountCount'),
-        fn.countAll<number>().filterWhere(and({ network })).as('networkCount'),
-        fn.countAll<number>().filterWhere(and({ emailHash, network })).as('pairCount'),
+      .select(eb => [
+        eb.fn.countAll<number>().filterWhere(eb.and({ emailHash })).as('accountCount'),
+        eb.fn.countAll<number>().filterWhere(eb.and({ network })).as('networkCount'),
+        eb.fn.countAll<number>().filterWhere(eb.and({ emailHash, network })).as('pairCount'),
       ])
       .where(eb => eb.or({ emailHash, network }))
       .where('at', '>', getTimestamp(clock, -WINDOW_MS))

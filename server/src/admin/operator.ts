@@ -14,8 +14,8 @@ import { parseInput, runTransaction, SYSTEM_CLOCK, type Context } from '../core'
 import { buildClientConfig, createDatabase } from '../db';
 import { EventBus } from '../events';
 import { changeMemberships } from './memberships';
-import { addUser, changeUserAsOperator } from './userAdministration';
-import { insertOrganisation } from './userQueries';
+import { addUser, changeUserAsOperator, resetPassword } from './userAdministration';
+import { getUserByEmail, insertOrganisation } from './userQueries';
 import { addVessel } from './vesselAdministration';
 
 const MAX_CONNECTIONS = 2;
@@ -62,6 +62,9 @@ export const connectOperator = (databaseUrl: string) => {
     }),
     setUser: defineOperation(SetUserSchema, change =>
       runTransaction(context, tx => changeUserAsOperator(tx, change)),
+    ),
+    resetPassword: defineOperation(v.object({ email: EmailSchema }), async ({ email }) =>
+      resetPassword(context, null, (await getUserByEmail(db, email)).id),
     ),
     addVessel: defineOperation(AddVesselSchema, newVessel =>
       runTransaction(context, tx => addVessel(tx, null, newVessel)),

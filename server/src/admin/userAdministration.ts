@@ -82,7 +82,7 @@ export const changeUserAsOperator = async (
     suspendedByAdmin: change.accountStatus === 'active' ? false : undefined,
   });
 
-export const resetPassword = async (context: Context, actor: User, userId: string) => {
+export const resetPassword = async (context: Context, actor: Actor, userId: string) => {
   const oneTimePassword = generateOneTimePassword();
   const passwordHash = await hashPassword(oneTimePassword);
   await runTransaction(context, async tx => {

@@ -1,6 +1,6 @@
 import { getTimestamp, runTransaction, type Context, type Transaction } from '../core';
 import { clearAlerts, raiseAlert } from './lifecycle';
-import { isActiveSilence, lockSilentVessels } from './silenceQueries';
+import { hasActiveSilence, isActiveSilence, lockSilentVessels } from './silenceQueries';
 
 /** Bounds one transaction. The next scheduler pass takes the rest. */
 const MAX_ALERTS_PER_PASS = 100;
@@ -15,5 +15,9 @@ export const raiseSilentAlerts = (context: Context): Promise<void> =>
     }
   });
 
-export const clearSilentAlerts = (tx: Transaction, vesselIds: string[]): Promise<void> =>
-  clearAlerts(tx, isActiveSilence(vesselIds), getTimestamp(tx.clock));
+/** Runs in every ingest transaction, so a cheap read guards the update. */
+export const clearSilentAlerts = async (tx: Transaction, vesselIds: string[]): Promise<void> => {
+  if (await hasActiveSilence(tx.db, vesselIds)) {
+    await clearAlerts(tx, isActiveSilence(vesselIds), getTimestamp(tx.clock));
+  }
+};

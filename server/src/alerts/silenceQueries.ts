@@ -10,6 +10,11 @@ const MIN_OUTAGE_MS = MINUTE_MS;
 export const isActiveSilence = (vesselIds: string[]): AlertCondition =>
   sql`type = 'silent' and status <> 'cleared' and vessel_id = ${matchAnyUuid(vesselIds)}`;
 
+export const hasActiveSilence = async (db: Database, vesselIds: string[]): Promise<boolean> => {
+  const { rows } = await sql`select from alerts where ${isActiveSilence(vesselIds)}`.execute(db);
+  return rows.length > 0;
+};
+
 /**
  * Records that a server is running. After an interruption of this server, the time since any
  * server's last heartbeat is recorded as an outage.

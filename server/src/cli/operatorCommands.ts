@@ -110,6 +110,14 @@ export const addOperatorCommands = (program: Command): void => {
     );
 
   program
+    .command('reset-password')
+    .description("end a user's sessions and print a one-time password")
+    .requiredOption('--email <email>', 'e-mail address of the user')
+    .action((options: { email: string }) =>
+      printResult(operator => operator.resetPassword(options)),
+    );
+
+  program
     .command('add-vessel')
     .description('add a vessel, and print its id and its unit key, which is shown only now')
     .requiredOption('--org <id>', 'id of the organisation', parseId)

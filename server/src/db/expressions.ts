@@ -17,5 +17,7 @@ export const matchAnyUuid = (ids: readonly string[]): RawBuilder<string> =>
   sql<string>`any(${toSqlArray(ids, 'uuid')})`;
 
 /** Formats a `timestamptz` column as the contract's timestamp, for use inside JSON. */
-export const formatSqlTimestamp = <Result extends string | null = string>(column: string) =>
+export const formatSqlTimestamp = <Result extends string | null = string>(
+  column: string,
+): RawBuilder<NoInfer<Result>> =>
   sql<Result>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -6,13 +6,13 @@ import { formatSqlTimestamp, type Database } from '../db';
 export const selectNewestVoyage = (db: Database, vesselId: string | Expression<string>) =>
   db
     .selectFrom('voyages')
-    .select(({ ref }) =>
+    .select(eb =>
       jsonBuildObject({
         at: formatSqlTimestamp('voyages.at'),
-        destination: ref('destination'),
+        destination: eb.ref('destination'),
         eta: formatSqlTimestamp<string | null>('eta'),
-        active: ref('active'),
-        routeId: ref('routeId'),
+        active: eb.ref('active'),
+        routeId: eb.ref('routeId'),
       }).as('voyage'),
     )
     .where('voyages.vesselId', '=', vesselId)

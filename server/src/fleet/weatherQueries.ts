@@ -10,15 +10,15 @@ const MAX_TREND_SAMPLES = 288;
 const selectWeather = (db: Database, vesselId: string | Expression<string>) =>
   db
     .selectFrom('weatherSamples as samples')
-    .select(({ ref }) =>
+    .select(eb =>
       jsonBuildObject({
         at: formatSqlTimestamp('samples.at'),
-        windKn: ref('windKn'),
-        windDirDeg: ref('windDirDeg'),
-        waveM: ref('waveM'),
-        swellM: ref('swellM'),
-        currentKn: ref('currentKn'),
-        currentDirDeg: ref('currentDirDeg'),
+        windKn: eb.ref('windKn'),
+        windDirDeg: eb.ref('windDirDeg'),
+        waveM: eb.ref('waveM'),
+        swellM: eb.ref('swellM'),
+        currentKn: eb.ref('currentKn'),
+        currentDirDeg: eb.ref('currentDirDeg'),
       }).as('sample'),
     )
     .where('samples.vesselId', '=', vesselId);

@@ -4,17 +4,19 @@ import { runTransaction, toApiError, type ServerContext, type Transaction } from
 import { isRejectedData } from '../db';
 import type { Metrics } from '../metrics';
 import { writeTelemetry } from '../telemetry';
-import type { Entry, Slice } from './batch';
+import type { Entry } from './batch';
 import { Lane, type LaneLimits } from './lane';
-import { validateSlice } from './validateRecords';
+import { validateSlices } from './validateRecords';
 import { RefusedRecordError, writeUrgentRecords } from './writeUrgentRecords';
 
-/** Validating this many records takes a few milliseconds, which is as long as an alert waits. */
-const RECORDS_PER_EVENT_LOOP_TURN = 1000;
+/** The longest that telemetry stands back at a time, so that a flood of alerts cannot stop it. */
+const MAX_URGENT_PRECEDENCE_MS = 50;
 
 interface LaneDefinition<Record extends UplinkRecord> {
   name: string;
   limits: LaneLimits;
+  /** Called between pieces of CPU-heavy work. */
+  waitForTurn(this: void): Promise<void>;
   writeEntries(this: void, tx: Transaction, entries: Entry<Record>[]): Promise<void>;
 }
 
@@ -23,24 +25,10 @@ export interface LaneContexts {
   urgent: ServerContext;
 }
 
-const validateSlices = async (slices: Slice[], nowMs: number): Promise<Entry[]> => {
-  const entries: Entry[] = [];
-  let turnRecordCount = 0;
-  for (const slice of slices) {
-    if (turnRecordCount >= RECORDS_PER_EVENT_LOOP_TURN) {
-      await yieldToEventLoop();
-      turnRecordCount = 0;
-    }
-    entries.push(...validateSlice(slice, nowMs));
-    turnRecordCount += slice.indexes.length;
-  }
-  return entries;
-};
-
 const createLane = <Record extends UplinkRecord>(
   context: ServerContext,
   metrics: Metrics,
-  { name, limits, writeEntries }: LaneDefinition<Record>,
+  { name, limits, waitForTurn, writeEntries }: LaneDefinition<Record>,
 ): Lane => {
   /** Returns the number of accepted entries. Bisection finds those that PostgreSQL rejects. */
   const commitEntries = async (entries: Entry<Record>[]): Promise<number> => {
@@ -69,7 +57,11 @@ const createLane = <Record extends UplinkRecord>(
     const stopTimer = metrics.commitDuration.startTimer({ lane: name });
     try {
       // The pipeline has routed the records to this lane by their kind.
-      const entries = (await validateSlices(slices, context.clock.now())) as Entry<Record>[];
+      const entries = (await validateSlices(
+        slices,
+        context.clock.now(),
+        waitForTurn,
+      )) as Entry<Record>[];
       const acceptedCount = await commitEntries(entries);
       const recordCount = slices.reduce((sum, slice) => sum + slice.indexes.length, 0);
       metrics.records.inc({ lane: name, outcome: 'accepted' }, acceptedCount);
@@ -84,16 +76,23 @@ const createLane = <Record extends UplinkRecord>(
   return lane;
 };
 
-export const createLanes = (contexts: LaneContexts, metrics: Metrics) => ({
-  telemetry: createLane(contexts.telemetry, metrics, {
-    name: 'telemetry',
-    limits: { maxConcurrentGroups: 3, groupRecordCount: 2000, turnRecordCount: 1000 },
-    writeEntries: writeTelemetry,
-  }),
+export const createLanes = (contexts: LaneContexts, metrics: Metrics) => {
   // One vessel a transaction, so that no alert waits for another vessel's lock.
-  urgent: createLane(contexts.urgent, metrics, {
+  const urgent = createLane(contexts.urgent, metrics, {
     name: 'urgent',
-    limits: { maxConcurrentGroups: 3, groupRecordCount: 1, turnRecordCount: 10 },
+    limits: { maxConcurrentGroups: 4, groupRecordCount: 1, turnRecordCount: 10 },
+    waitForTurn: yieldToEventLoop,
     writeEntries: writeUrgentRecords,
-  }),
-});
+  });
+  const telemetry = createLane(contexts.telemetry, metrics, {
+    name: 'telemetry',
+    limits: { maxConcurrentGroups: 3, groupRecordCount: 1000, turnRecordCount: 1000 },
+    // Each statement of an urgent transaction would otherwise wait for a busy event loop.
+    waitForTurn: async () => {
+      await yieldToEventLoop();
+      await urgent.waitUntilIdle(MAX_URGENT_PRECEDENCE_MS);
+    },
+    writeEntries: writeTelemetry,
+  });
+  return { telemetry, urgent };
+};

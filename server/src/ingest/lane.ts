@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { appendToGroup } from '../core';
 import type { PendingBatch, Slice } from './batch';
 
@@ -35,6 +36,13 @@ export class Lane {
     }
     this.queuedRecordCount += indexes.length;
     this.scheduleGroup();
+  }
+
+  async waitUntilIdle(timeoutMs: number): Promise<void> {
+    const deadlineMs = performance.now() + timeoutMs;
+    while (this.queuedRecordCount + this.runningGroupCount > 0 && performance.now() < deadlineMs) {
+      await delay(1);
+    }
   }
 
   /** Waits for the end of the I/O phase, so that frames that arrived together share a commit. */

@@ -3,11 +3,11 @@ import * as v from 'valibot';
 import type { Entry, Slice } from './batch';
 
 const MAX_LEAD_MINUTES = 10;
+/** Validating this many records blocks the event loop for a millisecond or two. */
+const RECORDS_PER_TURN = 500;
 const PARSE_CONFIG = { abortEarly: true };
 
-/** Returns the valid records of a slice, and lists the others in the batch's `discarded`. */
-export const validateSlice = ({ batch, indexes }: Slice, nowMs: number): Entry[] => {
-  const latestTime = formatTimestamp(nowMs + MAX_LEAD_MINUTES * MINUTE_MS);
+const validateSlice = ({ batch, indexes }: Slice, latestTime: string): Entry[] => {
   const entries: Entry[] = [];
   for (const index of indexes) {
     const { success, output, issues } = v.safeParse(
@@ -23,6 +23,26 @@ export const validateSlice = ({ batch, indexes }: Slice, nowMs: number): Entry[]
     } else {
       entries.push({ batch, index, record: output });
     }
+  }
+  return entries;
+};
+
+/** Returns the valid records, and lists the others in their batch's `discarded`. */
+export const validateSlices = async (
+  slices: Slice[],
+  nowMs: number,
+  waitForTurn: () => Promise<void>,
+): Promise<Entry[]> => {
+  const latestTime = formatTimestamp(nowMs + MAX_LEAD_MINUTES * MINUTE_MS);
+  const entries: Entry[] = [];
+  let turnRecordCount = 0;
+  for (const slice of slices) {
+    turnRecordCount += slice.indexes.length;
+    if (turnRecordCount >= RECORDS_PER_TURN) {
+      await waitForTurn();
+      turnRecordCount = 0;
+    }
+    entries.push(...validateSlice(slice, latestTime));
   }
   return entries;
 };

@@ -78,8 +78,8 @@ export const upsertDevice = async (
 export const activateCredentials = async (db: Database, credentialHashes: string[]) => {
   await db
     .updateTable('pushDevices')
-    .set(({ ref }) => ({
-      credentialHash: ref('pendingCredentialHash'),
+    .set(eb => ({
+      credentialHash: eb.ref('pendingCredentialHash'),
       pendingCredentialHash: null,
     }))
     .where('pendingCredentialHash', '=', sql<string>`any(${credentialHashes})`)

@@ -10,7 +10,8 @@ const GRID_STEPS_MINUTES = [1, 2, 5, 10, 20, 30, 60, 120, 300, 600, 1200, 1800];
 const WIDEST_GRID_STEP_MINUTES = 3600;
 
 const computeExtent = (values: number[]) => {
-  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const min = values.reduce((left, right) => Math.min(left, right));
+  const max = values.reduce((left, right) => Math.max(left, right));
   return { centre: (min + max) / 2, span: Math.max(max - min, MIN_SPAN_RADIANS) };
 };
 

@@ -47,7 +47,8 @@ export const createUplinkEndpoint = (
     heartbeatIntervalMs: MINUTE_MS,
     options: {
       maxPayload: LIMITS.uplinkBatchBytes,
-      perMessageDeflate: { zlibInflateOptions: { chunkSize: 8 * 1024 } },
+      // The default limit of 10 would let only that many frames into each group commit.
+      perMessageDeflate: { concurrencyLimit: 500, zlibInflateOptions: { chunkSize: 8 * 1024 } },
     },
     acceptUpgrade: async unitKey => {
       const vesselId = await authenticateUnit(db, unitKey);

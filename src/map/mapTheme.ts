@@ -53,5 +53,6 @@ export const MARKER_PRIORITY = {
   cluster: 5,
   vessel: 6,
   selected: 7,
-  emergency: 8,
+  ownVessel: 8,
+  emergency: 9,
 } as const;

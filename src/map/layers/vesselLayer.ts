@@ -99,7 +99,7 @@ export const buildOwnVesselLayer = (
   if (position) {
     markers.push({
       ...buildVesselMarker(vessel, position, { emergency, nowMs }),
-      priority: MARKER_PRIORITY.selected,
+      priority: MARKER_PRIORITY.ownVessel,
       crowding: 'keep',
       label: position.suspect ? 'Position suspect' : undefined,
       isPressable,

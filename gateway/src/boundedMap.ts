@@ -1,12 +1,11 @@
-/** A map that evicts its least recently written entry once it holds `maxSize` entries. */
+/** A map that evicts its oldest entry once it holds `maxSize` entries. */
 export class BoundedMap<Key, Value> extends Map<Key, Value> {
   constructor(private readonly maxSize: number) {
     super();
   }
 
   override set(key: Key, value: Value): this {
-    this.delete(key);
-    if (this.size >= this.maxSize) {
+    if (this.size >= this.maxSize && !this.has(key)) {
       const oldest = this.keys().next();
       if (!oldest.done) {
         this.delete(oldest.value);

@@ -9,7 +9,17 @@ const DIRECTORY_SCAN_INTERVAL_MS = 500;
  * their records. The first failure stops every task and is then thrown.
  */
 export const runServices = async (
-  { store, outbox, reporter, uplink, inputReaders, voyageDirectory, logger }: Services,
+  {
+    store,
+    outbox,
+    reporter,
+    uplink,
+    inputReaders,
+    voyageDirectory,
+    snapshots,
+    ship,
+    logger,
+  }: Services,
   controller: AbortController,
 ): Promise<void> => {
   const { signal } = controller;
@@ -32,6 +42,9 @@ export const runServices = async (
   const releaseExpired = async () => {
     await reporter.addObservations(inputReaders.flatMap(reader => reader.releaseExpired()));
     await reporter.releaseExpired();
+    await store.runTransaction(transaction =>
+      snapshots.retryDiscarded(transaction, ship.clock.getTimeMs()),
+    );
   };
 
   const readInputs = async () => {

@@ -16,6 +16,7 @@ import type { Store } from './store/store';
 import { loadTable } from './store/table';
 import type { Connect } from './uplink/connection';
 import { Uplink } from './uplink/uplink';
+import { SnapshotQueue } from './voyage/snapshotQueue';
 import { VoyageDirectory } from './voyage/voyageDirectory';
 import { VoyageService } from './voyage/voyageService';
 
@@ -35,12 +36,15 @@ export const createServices = async (
   const outbox = await loadOutbox(store, options.outboxMaxRecords ?? DEFAULTS.outboxMaxRecords);
   const alerts = new AlertService(store, outbox, await loadTable(store, 'alerts'));
   const seaState = new SeaStateService(store, outbox, await loadTable(store, 'seaState'));
-  const voyage = new VoyageService({
+  const snapshots = new SnapshotQueue(
     outbox,
+    await loadTable(store, 'recordTimes'),
+    await loadTable(store, 'discardedRecords'),
+  );
+  const voyage = new VoyageService({
+    snapshots,
     alerts,
     voyages: await loadTable(store, 'voyage'),
-    recordTimesMs: await loadTable(store, 'recordTimes'),
-    clock,
   });
   const intervalsMs = {
     position: options.positionIntervalMs ?? DEFAULTS.positionIntervalMs,
@@ -72,6 +76,11 @@ export const createServices = async (
     outbox,
     clock,
     logger,
+    onDiscard: async record => {
+      if (record.kind === 'voyage' || record.kind === 'chart') {
+        await store.runTransaction(transaction => snapshots.retainDiscarded(transaction, record));
+      }
+    },
     onChatMessage: message => {
       // An unconfirmed message is sent again on the next connection.
       chat.receiveMessage(message).catch((error: unknown) => logger.error(getErrorMessage(error)));
@@ -86,6 +95,7 @@ export const createServices = async (
     seaState,
     voyage,
     voyageDirectory,
+    snapshots,
     reporter,
     ship,
     chat,

@@ -1,6 +1,6 @@
 import { appendChecksum } from '../../src/feed/checksum';
 
-// Messages are packed from the bit layouts of ITU-R M.1371, independently of the decoder.
+// Messages are packed bit by bit, independently of the decoder.
 
 const packInteger = (value: number, bitCount: number) =>
   (Math.round(value) >>> 0).toString(2).padStart(bitCount, '0').slice(-bitCount);

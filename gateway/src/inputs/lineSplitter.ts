@@ -1,5 +1,5 @@
 /** A sentence has at most 82 characters. TAG blocks and logger prefixes add some more. */
-export const MAX_LINE_LENGTH = 16_384;
+const MAX_LINE_LENGTH = 16_384;
 
 /** NMEA text is ISO 8859-1, and its checksums cover bytes. */
 export const NMEA_ENCODING = 'latin1';

@@ -9,7 +9,7 @@ const MAX_SKIPPED_MEGABYTES = 16;
 /** How far the first date is looked for before the clock's is taken. */
 const MAX_LOOKAHEAD_BYTES = 1024 * 1024;
 /** Small steps keep few objects alive across a garbage collection, so the heap does not grow. */
-const LINES_PER_STEP = 128;
+const LINES_PER_STEP = 256;
 
 const hasDate = (line: string): boolean =>
   parseLine(line).sentences.some(({ formatter, data }) => {

@@ -24,6 +24,7 @@ export type Delivery =
 const EMPTY_LANE: LaneState = { head: 0, tail: 0, shedCount: 0 };
 /** No record's JSON is shorter, which bounds how many must be read to fill a batch. */
 const MIN_RECORD_BYTES = 64;
+const RECORDS_PER_COMPACTION = 50_000;
 
 const buildEntryKey = (lane: Lane, index: number): string =>
   `outbox/${lane}/${String(index).padStart(12, '0')}`;
@@ -95,9 +96,12 @@ export class Outbox {
   }
 
   /** Removes a batch that the server has acknowledged. */
-  removeBatch(batch: readonly OutboxEntry[], discarded: AckFrame['discarded']): Promise<void> {
+  async removeBatch(
+    batch: readonly OutboxEntry[],
+    discarded: AckFrame['discarded'],
+  ): Promise<void> {
     const reasonsByIndex = new Map(discarded.map(({ index, reason }) => [index, reason]));
-    return this.store.runTransaction(transaction => {
+    await this.store.runTransaction(transaction => {
       batch.forEach((entry, batchIndex) => {
         this.removeEntriesBefore(transaction, entry.lane, entry.index + 1);
         if (URGENT_LANES.includes(entry.lane)) {
@@ -105,6 +109,11 @@ export class Outbox {
         }
       });
     });
+    const milestone = batch.find(entry => (entry.index + 1) % RECORDS_PER_COMPACTION === 0);
+    if (milestone) {
+      const { lane, index } = milestone;
+      await this.store.compactRange(buildEntryKey(lane, 0), buildEntryKey(lane, index));
+    }
   }
 
   private async readLane(lane: Lane, maxCount: number): Promise<OutboxEntry[]> {

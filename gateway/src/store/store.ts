@@ -4,7 +4,14 @@ import { getErrorCause, getErrorMessage, hasErrorCode } from '../errors';
 
 const FORMAT_VERSION = '1';
 const FORMAT_VERSION_KEY = 'formatVersion';
-const CACHE_BYTES = 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
+/** LevelDB maps each open file into memory, so a small computer needs few and small ones. */
+const LEVEL_OPTIONS = {
+  cacheSize: MEGABYTE,
+  writeBufferSize: MEGABYTE,
+  maxFileSize: MEGABYTE,
+  maxOpenFiles: 74,
+};
 
 /** Writes that reach the disk together or not at all. */
 export class Transaction {
@@ -71,6 +78,11 @@ export class Store extends EventEmitter<{ commit: []; failure: [Error] }> {
     return entries.map(([key, value]) => [key.slice(name.length + 1), value]);
   }
 
+  /** Frees the disk space of the deleted keys from `startKey` to `endKey`. */
+  compactRange(startKey: string, endKey: string): Promise<void> {
+    return this.database.compactRange(startKey, endKey);
+  }
+
   close(): Promise<void> {
     return this.runExclusive(() => this.database.close());
   }
@@ -90,10 +102,7 @@ export class Store extends EventEmitter<{ commit: []; failure: [Error] }> {
 }
 
 export const openStore = async (directory: string): Promise<Store> => {
-  const database = new ClassicLevel(directory, {
-    cacheSize: CACHE_BYTES,
-    writeBufferSize: CACHE_BYTES,
-  });
+  const database = new ClassicLevel(directory, LEVEL_OPTIONS);
   try {
     await database.open();
   } catch (error) {

@@ -8,7 +8,7 @@ export class TableDraft<Row> {
   constructor(
     private readonly name: string,
     private readonly rows: Map<string, Row>,
-    private readonly transaction: Transaction,
+    readonly transaction: Transaction,
   ) {
     transaction.onCommit(() => this.applyChanges(rows));
   }
@@ -40,7 +40,8 @@ export class TableDraft<Row> {
 
 /** A small set of JSON rows, mirrored in memory. Its readers see only what is on disk. */
 export class Table<Row> {
-  private readonly drafts = new WeakMap<Transaction, TableDraft<Row>>();
+  /** Transactions run one at a time, so only the latest has a draft. */
+  private draft: TableDraft<Row> | null = null;
 
   constructor(
     private readonly name: string,
@@ -56,9 +57,10 @@ export class Table<Row> {
   }
 
   edit(transaction: Transaction): TableDraft<Row> {
-    const draft = this.drafts.get(transaction) ?? new TableDraft(this.name, this.rows, transaction);
-    this.drafts.set(transaction, draft);
-    return draft;
+    if (this.draft?.transaction !== transaction) {
+      this.draft = new TableDraft(this.name, this.rows, transaction);
+    }
+    return this.draft;
   }
 }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type ChatMessage } from '@headland/contract';
+import { MINUTE_MS, type ChatMessage, type UplinkRecord } from '@headland/contract';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import { waitBeforeRetry } from '../delays';
@@ -21,6 +21,8 @@ interface UplinkDependencies {
   outbox: Outbox;
   clock: Clock;
   logger: Logger;
+  /** Runs before the record leaves the outbox. */
+  onDiscard: (record: UplinkRecord) => Promise<void>;
   onChatMessage: (message: ChatMessage) => void;
 }
 
@@ -97,13 +99,17 @@ export class Uplink {
   }
 
   private async sendBatch(connection: Connection, batch: OutboxEntry[]): Promise<void> {
-    const { outbox, clock, logger } = this.dependencies;
+    const { outbox, clock, logger, onDiscard } = this.dependencies;
     const { discarded } = await connection.sendBatch(batch.map(entry => entry.json));
     this.lastAckAtMs = clock();
     this.failureCount = 0;
     for (const { index, reason } of discarded) {
       const entry = batch[index];
-      logger.warn({ kind: entry && parseEntry(entry).kind, reason }, 'Server discarded a record');
+      if (entry) {
+        const record = parseEntry(entry);
+        logger.warn({ kind: record.kind, reason }, 'Server discarded a record');
+        await onDiscard(record);
+      }
     }
     await outbox.removeBatch(batch, discarded);
   }

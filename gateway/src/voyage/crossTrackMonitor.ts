@@ -2,7 +2,7 @@ import { SECOND_MS, type RecordOfKind } from '@headland/contract';
 import { LegTracker, type CrossTrack } from './legTracker';
 import type { PlannedRoute } from './rtz';
 
-export type RouteVerdict = 'offRoute' | 'onRoute' | 'undecided';
+type RouteVerdict = 'offRoute' | 'onRoute' | 'undecided';
 
 // A verdict must hold for this many consecutive fixes and this long, so a stray fix decides nothing.
 const MIN_FIX_COUNT = 3;

@@ -2,8 +2,8 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
 const MEGABYTE = 1024 * 1024;
-/** The RTZ standard allows 1 MB for a route and 10 MB for an archive with its attachments. */
-export const MAX_FILE_BYTES = 10 * MEGABYTE;
+/** Leaves room for the attachments of a route archive. */
+const MAX_FILE_BYTES = 10 * MEGABYTE;
 
 export const assertSize = (subject: string, byteCount: number, maxBytes: number): void => {
   if (byteCount > maxBytes) {

@@ -1,12 +1,11 @@
-import { MINUTE_MS, type ChartShape, formatTimestamp, type RecordOfKind } from '@headland/contract';
+import { type ChartShape, formatTimestamp, type RecordOfKind } from '@headland/contract';
 import type { AisVoyage } from '../ais/aisMessage';
 import type { AlertService } from '../alerts/alertService';
-import type { Clock } from '../clock';
-import type { Outbox } from '../outbox/outbox';
 import type { Transaction } from '../store/store';
 import type { Table } from '../store/table';
 import { CrossTrackMonitor } from './crossTrackMonitor';
 import type { CrossTrack } from './legTracker';
+import type { SnapshotQueue } from './snapshotQueue';
 import {
   applyAisVoyage,
   buildVoyageRecord,
@@ -19,12 +18,9 @@ const ROW_KEY = 'current';
 const CROSS_TRACK_CODE = 'crossTrack';
 
 interface VoyageDependencies {
-  outbox: Outbox;
+  snapshots: SnapshotQueue;
   alerts: AlertService;
   voyages: Table<VoyageState>;
-  /** The time of the last record of each kind. */
-  recordTimesMs: Table<number>;
-  clock: Clock;
 }
 
 const describeCrossTrack = ({ distanceM, side, waypointName, limitM }: CrossTrack): string =>
@@ -47,7 +43,7 @@ export class VoyageService {
     nowMs: number,
     applyChange: (state: VoyageState) => VoyageState,
   ): void {
-    const { voyages, outbox, alerts } = this.dependencies;
+    const { voyages, snapshots, alerts } = this.dependencies;
     const previous = voyages.edit(transaction).get(ROW_KEY) ?? INITIAL_VOYAGE;
     const next = applyChange(previous);
     if (next === previous) {
@@ -55,8 +51,7 @@ export class VoyageService {
     }
     voyages.edit(transaction).set(ROW_KEY, next);
     if (hasReportableChange(previous, next)) {
-      const atMs = this.allocateRecordTime(transaction, 'voyage', nowMs);
-      outbox.enqueueRecord(transaction, buildVoyageRecord(next, atMs));
+      snapshots.enqueueSnapshot(transaction, buildVoyageRecord(next, nowMs));
     }
     if (!next.active || next.route !== previous.route) {
       this.monitor = null;
@@ -72,8 +67,8 @@ export class VoyageService {
   }
 
   replaceChart(transaction: Transaction, objects: ChartShape[], nowMs: number): void {
-    const at = formatTimestamp(this.allocateRecordTime(transaction, 'chart', nowMs));
-    this.dependencies.outbox.enqueueRecord(transaction, { kind: 'chart', at, objects });
+    const at = formatTimestamp(nowMs);
+    this.dependencies.snapshots.enqueueSnapshot(transaction, { kind: 'chart', at, objects });
   }
 
   checkCrossTrack(transaction: Transaction, fix: RecordOfKind<'position'>): void {
@@ -97,22 +92,5 @@ export class VoyageService {
     } else if (verdict === 'onRoute') {
       register.clearAlert(CROSS_TRACK_CODE, context);
     }
-  }
-
-  /**
-   * The server keeps the record with the newest time, so each must be later than the last, even
-   * where the ship's time steps back. A last time far in the future is not carried forward.
-   */
-  private allocateRecordTime(
-    transaction: Transaction,
-    kind: 'voyage' | 'chart',
-    nowMs: number,
-  ): number {
-    const { recordTimesMs, clock } = this.dependencies;
-    const draft = recordTimesMs.edit(transaction);
-    const earliestMs = Math.min((draft.get(kind) ?? 0) + 1, Math.max(nowMs, clock()) + MINUTE_MS);
-    const atMs = Math.max(nowMs, earliestMs);
-    draft.set(kind, atMs);
-    return atMs;
   }
 }

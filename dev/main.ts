@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { program } from 'commander';
-import { startDevelopmentPreview } from './app/previewServer';
+import { startDevelopmentPreview } from './previewServer';
 import { dropDatabase, ensureDatabase } from './database';
 import { DEV_DATA_DIRECTORY } from './directories';
 import { getDevDatabaseName } from './fleet/fleetQueries';

@@ -1,4 +1,4 @@
-import { startDevelopmentPreview } from './app/previewServer';
+import { startDevelopmentPreview } from './previewServer';
 import { formatTestLogins } from './fixtures';
 import { readFreePort } from './ports';
 import { runUntilSignal } from './runUntilSignal';

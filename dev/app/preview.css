@@ -36,6 +36,20 @@ body {
   min-height: 0;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. In a browser the stack gives it `display: none`,
+ * where its lists and sheets would measure zero and lose their positions.
+ */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* As on a phone, an inactive tab cannot take the focus. */
+#root [aria-hidden='true'] [aria-hidden='false'] {
+  visibility: hidden !important;
+}
+
 body:has(> .phone-frame) {
   background: #dfe6ee;
 }

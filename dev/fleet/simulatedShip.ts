@@ -2,6 +2,8 @@ import { ALL_SHIPS, INITIAL_DATA_AGE_MS, type ShipDefinition } from '../fixtures
 import { ShipSimulation } from '../simulation';
 import type { SimulatedUnit } from './fleetQueries';
 
+export const RESET_HINT = 'To start again, run: npm run dev -- --reset';
+
 /** A ship of the fictional fleet, joined with its vessel in the development database. */
 export interface SimulatedShip extends SimulatedUnit {
   definition: ShipDefinition;
@@ -17,7 +19,7 @@ export const getSimulatedShip = (
   const { name, imo } = definition.particulars;
   const unit = units.find(candidate => candidate.imo === imo);
   if (!unit) {
-    throw new Error(`The development database has no ship "${name}". Run: npm run dev -- --reset`);
+    throw new Error(`The development database has no ship "${name}". ${RESET_HINT}`);
   }
   return {
     ...unit,
@@ -37,5 +39,5 @@ export const listSimulatedShips = (units: SimulatedUnit[]): SimulatedShip[] =>
 export const printShipError = ({ definition }: SimulatedShip, error: unknown): void =>
   console.error(
     `${definition.particulars.name} cannot report (${String(error)}). ` +
-      'If its key was replaced, npm run dev -- --reset restores the fleet.',
+      `Was its key replaced? ${RESET_HINT}`,
   );

@@ -17,6 +17,7 @@ import {
   getSimulatedShip,
   listSimulatedShips,
   printShipError,
+  RESET_HINT,
   type SimulatedShip,
 } from './simulatedShip';
 import { buildTelemetryRecords, buildVoyageRecords } from './uplinkRecords';
@@ -27,7 +28,11 @@ const loadOrSeedUnits = async (backend: Backend): Promise<SimulatedUnit[]> => {
     await renewAgreements(backend.operator);
     return existingUnits;
   }
-  const units = await seedAccounts(backend.operator);
+  const units = await seedAccounts(backend.operator).catch((cause: unknown) => {
+    throw new Error(`Cannot seed the development database (${String(cause)}). ${RESET_HINT}`, {
+      cause,
+    });
+  });
   await saveUnits(backend.databaseUrl, units);
   await replayHistory(backend, units);
   return units;

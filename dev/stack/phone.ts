@@ -42,8 +42,7 @@ export class Phone {
 
   /** Finds text on the screen in view. Screens beneath it stay mounted, but are hidden. */
   getText(text: string | RegExp): Locator {
-    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
-    return this.page.getByText(text, { exact: true }).and(exposedElements);
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
   getNotification(title: string): Locator {

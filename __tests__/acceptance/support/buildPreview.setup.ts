@@ -1,5 +1,5 @@
 import { test as setup } from '@playwright/test';
-import { buildProductionPreview } from '../../../dev/app/previewServer';
+import { buildProductionPreview } from '../../../dev/previewServer';
 import { getPreviewDirectory } from './previewDirectory';
 
 setup('build the app for the browser', () =>

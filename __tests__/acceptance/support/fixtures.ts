@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { serveProductionPreview } from '../../../dev/app/previewServer';
+import { serveProductionPreview } from '../../../dev/previewServer';
 import { CleanupStack } from '../../../dev/cleanupStack';
 import { createPhone, startTemporaryBackend, type Backend, type Phone } from '../../../dev/stack';
 import { createOrganisation } from './organisation';

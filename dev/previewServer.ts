@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { API_ROUTES, PUSH_PATH } from '@headland/contract';
 import * as vite from 'vite';
-import { dependencies } from '../../package.json';
-import { DEV_DATA_DIRECTORY, REPOSITORY_DIRECTORY } from '../directories';
+import { dependencies } from '../package.json';
+import { DEV_DATA_DIRECTORY, REPOSITORY_DIRECTORY } from './directories';
 
 /** The directories under `dev/app` that hold an entry point. */
 type PreviewEntry = 'realServer' | 'inMemory';
@@ -55,7 +55,7 @@ const buildConfig = (
 ): vite.InlineConfig => ({
   configFile: false,
   mode,
-  root: path.join(__dirname, entry),
+  root: path.join(__dirname, 'app', entry),
   publicDir: path.join(REPOSITORY_DIRECTORY, 'assets/images'),
   cacheDir: path.join(DEV_DATA_DIRECTORY, 'vite', entry),
   logLevel: 'warn',

@@ -12,7 +12,7 @@ import { startBackend } from './stack';
 
 const ENVIRONMENT_HELP = `
 Environment:
-  DATABASE_URL       any database of a PostgreSQL server; else the PG* variables, else localhost
+  DATABASE_URL       the PostgreSQL server and role; else the PG* variables, else localhost
   DEV_DATABASE_NAME  the database to create there (headland_dev)
   PORT               the server's port (${DEFAULT_PORTS.PORT})
   PREVIEW_PORT       the app's port (${DEFAULT_PORTS.PREVIEW_PORT})
@@ -48,7 +48,7 @@ void runUntilSignal(async cleanup => {
     await dropDatabase(databaseName);
   }
   const databaseUrl = await ensureDatabase(databaseName);
-  console.log('Starting the server and the fleet…');
+  console.log('Starting the server and the fleet. A first run also uploads 72 h of history.');
   const backend = await startBackend(cleanup, databaseUrl, serverPort);
   const { bridgeUrl } = await startFleet(cleanup, backend, { bridgePort, parentDirectory });
   const preview = cleanup.addResource(

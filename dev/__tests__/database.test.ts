@@ -24,7 +24,6 @@ describe('buildMaintenanceUrl', () => {
       PGPORT: '5433',
       PGUSER: 'fleet@shore',
       PGPASSWORD: 'p%40:/#?',
-      PGDATABASE: 'maintenance',
     };
 
     expect(readConnectionSettings(env)).toEqual({
@@ -32,15 +31,15 @@ describe('buildMaintenanceUrl', () => {
       port: 5433,
       user: 'fleet@shore',
       password: 'p%40:/#?',
-      database: 'maintenance',
+      database: 'postgres',
     });
   });
 
-  it('prefers DATABASE_URL to the PG variables', () => {
+  it('prefers the server of DATABASE_URL to the PG variables', () => {
     const DATABASE_URL = 'postgresql://fleet:secret@127.0.0.1:6000/main?sslmode=disable';
 
     expect(buildMaintenanceUrl({ DATABASE_URL, PGPORT: '1', PGUSER: 'other' }).href).toBe(
-      DATABASE_URL,
+      'postgresql://fleet:secret@127.0.0.1:6000/postgres?sslmode=disable',
     );
   });
 });

@@ -4,15 +4,14 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /**
- * Builds the URL of an existing database from which others are created: `DATABASE_URL`, else the
- * `PG*` variables, else `postgres` on localhost with the operating system's user name.
+ * Builds the URL of the `postgres` database, from which others are created, on the server of
+ * `DATABASE_URL`, else of the `PG*` variables, else on localhost as the operating system's user.
  */
 export const buildMaintenanceUrl = (env: NodeJS.ProcessEnv): URL => {
   // Percent-encoding lets PGHOST be a socket directory.
   const address = `${encodeURIComponent(env.PGHOST || 'localhost')}:${env.PGPORT || 5432}`;
-  const url = new URL(
-    env.DATABASE_URL || `postgresql://${address}/${env.PGDATABASE || 'postgres'}`,
-  );
+  const url = new URL(env.DATABASE_URL || `postgresql://${address}`);
+  url.pathname = '/postgres';
   url.username ||= encodeURIComponent(env.PGUSER || userInfo().username);
   url.password ||= encodeURIComponent(env.PGPASSWORD ?? '');
   return url;

@@ -10,6 +10,7 @@ const buildGateway = async (): Promise<void> => {
   await build({
     entryPoints: [path.join(__dirname, 'src/main.ts')],
     outfile: path.join(OUTPUT_DIRECTORY, 'gateway.js'),
+    tsconfig: path.join(__dirname, 'tsconfig.json'),
     platform: 'node',
     target: 'node20',
     bundle: true,

@@ -10,6 +10,7 @@ export const bundlePage = async (): Promise<PageFiles> => {
   const { outputFiles } = await build({
     absWorkingDir: path.join(__dirname, 'page'),
     entryPoints: ['index.html', 'icon.svg', 'main.tsx', 'styles/main.css'],
+    tsconfig: path.join(__dirname, '../../tsconfig.json'),
     entryNames: '[name]',
     loader: { '.html': 'copy', '.svg': 'copy', '.woff': 'file', '.woff2': 'file' },
     target: ['chrome103', 'firefox100', 'safari16'],

@@ -51,7 +51,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
       primary key (vessel_id, record_hash)
     );
 
-    -- No foreign key: its check per row costs as much as the insert, and the writer holds the
+    -- No foreign key: it would cost a lookup for each row, and the writer already holds the
     -- lock on the vessel's state row. Frequent vacuums keep track queries index-only.
     create table position_reports (
       id bigint generated always as identity (cache 1000),

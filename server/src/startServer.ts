@@ -24,7 +24,7 @@ import { createUplinkEndpoint, createUplinkHandlers } from './uplink';
 const POOL_SIZES = { requests: 8, telemetry: 3, urgent: 8 };
 const REQUEST_DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 
-export interface ServerDependencies {
+interface ServerDependencies {
   clock?: Clock;
   logger?: Logger;
 }

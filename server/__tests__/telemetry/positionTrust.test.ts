@@ -172,7 +172,7 @@ test.each([
   ],
   ['before the first stored fix is judged against that', 'S', [59, 300], [[60, 12]]],
   [
-    'beside a suspect fix shares its standing',
+    'beside a suspect fix is suspect too',
     'S',
     [599, 300],
     [

@@ -15,7 +15,7 @@ const MAX_NETWORK_FAILURES = 500;
 const DISTRIBUTED_ATTACK_FAILURES = 100;
 const MAX_PAIR_FAILURES_UNDER_ATTACK = 2;
 
-export interface PasswordAttempt {
+interface PasswordAttempt {
   email: string;
   address: string;
 }

@@ -58,7 +58,7 @@ export const lockStoredPassword = async (
   return row !== undefined;
 };
 
-export interface NewPassword extends StoredPassword {
+interface NewPassword extends StoredPassword {
   mustChangePassword: boolean;
 }
 

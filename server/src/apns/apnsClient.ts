@@ -7,8 +7,8 @@ const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** How long APNs keeps a notification for a phone that is offline. */
 const RETENTION_MS = 28 * DAY_MS;
 
-export interface ApnsResult {
-  /** `unregistered` condemns the token, `rejected` the notification. Only `failed` is retried. */
+interface ApnsResult {
+  /** `unregistered` refuses the token, `rejected` the notification. Only `failed` is retried. */
   outcome: 'sent' | 'unregistered' | 'rejected' | 'failed';
   reason?: string;
 }

@@ -12,7 +12,7 @@ import { sendDelivery } from './sendDelivery';
 const CONCURRENT_JOBS = 4;
 const JobPayloadSchema = v.object({ deliveryId: v.number() });
 
-export interface ApnsWorker {
+interface ApnsWorker {
   /** Restarts a runner that an outage has stopped, and frees the jobs of killed servers. */
   recover(this: void): Promise<void>;
   stop(this: void): Promise<void>;

@@ -1,1 +1,1 @@
-export { startApnsWorker, type ApnsWorker } from './apnsWorker';
+export { startApnsWorker } from './apnsWorker';

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
 /**
- * Binds `values` as one array parameter. Joining is several times faster than the driver's
- * serializer, which quotes each element, and none of these element types needs quotes.
+ * Binds `values` as one array parameter. It bypasses the driver's serializer, which quotes and
+ * escapes each element, since none of these element types needs that.
  */
 export const toSqlArray = (
   values: readonly (string | number | boolean | null)[],

@@ -9,7 +9,7 @@ import { Lane, type LaneLimits } from './lane';
 import { validateSlices } from './validateRecords';
 import { RefusedRecordError, writeUrgentRecords } from './writeUrgentRecords';
 
-/** The longest that telemetry stands back at a time, so that a flood of alerts cannot stop it. */
+/** The longest that telemetry yields at a time, so that a flood of alerts cannot stop it. */
 const MAX_URGENT_PRECEDENCE_MS = 50;
 
 interface LaneDefinition<Record extends UplinkRecord> {

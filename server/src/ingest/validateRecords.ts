@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Entry, Slice } from './batch';
 
 const MAX_LEAD_MINUTES = 10;
-/** Validating this many records blocks the event loop for a millisecond or two. */
+/** Validating this many records blocks the event loop for a few milliseconds. */
 const RECORDS_PER_TURN = 500;
 const PARSE_CONFIG = { abortEarly: true };
 

@@ -41,7 +41,7 @@ export const addApnsJobs = async (db: Database, deliveryIds: number[]): Promise<
   `.execute(db);
 };
 
-export type DeliveryFilter = { deviceIds: string[] } | { deliveryId: number };
+type DeliveryFilter = { deviceIds: string[] } | { deliveryId: number };
 
 export const listDeliveries = (db: Database, filter: DeliveryFilter) =>
   db

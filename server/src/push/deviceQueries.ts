@@ -6,7 +6,7 @@ import type { Database, PushSubject, Tables } from '../db';
 type PushContext = Omit<Context, 'events'>;
 
 /** Selects the devices that can be reached and whose account may use the service. */
-export const selectReachableDevices = ({ db, clock, isApnsEnabled }: PushContext) =>
+const selectReachableDevices = ({ db, clock, isApnsEnabled }: PushContext) =>
   db
     .selectFrom('pushDevices as devices')
     .innerJoin('sessions', 'sessions.id', 'devices.sessionId')

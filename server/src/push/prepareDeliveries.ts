@@ -8,7 +8,7 @@ import type { Database } from '../db';
 import { deleteDeliveries, getAlertContent, type Delivery } from './deliveryQueries';
 import { selectRecipients } from './deviceQueries';
 
-export type PushContent =
+type PushContent =
   { type: 'push'; notification: PushNotification } | { type: 'withdraw'; notificationId: string };
 
 /** It uses the emergency channel, because that is the sound that a user needs to check. */

@@ -9,7 +9,7 @@ import { startHeartbeat } from './heartbeat';
 const GOING_AWAY = 1001;
 const SHUTDOWN_TIMEOUT_MS = 2 * SECOND_MS;
 
-export type ConnectionHandler = (socket: WebSocket) => void;
+type ConnectionHandler = (socket: WebSocket) => void;
 
 export interface SocketEndpoint {
   path: string;

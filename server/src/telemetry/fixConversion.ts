@@ -1,16 +1,7 @@
 import type { Position } from '@headland/contract';
 import type { Fix } from './positionTrust';
 
-export const toFix = ({ at, lat, lon, sogKn, cogDeg, headingDeg, suspect }: Position): Fix => ({
-  at,
-  atMs: Date.parse(at),
-  lat,
-  lon,
-  sogKn,
-  cogDeg,
-  headingDeg,
-  suspect,
-});
+export const toFix = (position: Position): Fix => ({ atMs: Date.parse(position.at), ...position });
 
 export const toPosition = ({
   at,

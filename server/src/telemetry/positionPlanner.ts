@@ -25,7 +25,7 @@ const isSameMinute = (fix: UnjudgedFix, neighbour: Fix | undefined): boolean =>
   neighbour !== undefined &&
   Math.floor(fix.atMs / MINUTE_MS) === Math.floor(neighbour.atMs / MINUTE_MS);
 
-// Spelled out because an object spread here halves the back-fill rate.
+// A literal instead of a spread, since this runs for every fix of a back-fill.
 const buildPlannedFix = (fix: ReceivedFix, suspect: boolean, isTrackPoint: boolean): PlannedFix => {
   const { at, atMs, lat, lon, sogKn, cogDeg, headingDeg, batchId } = fix;
   return { at, atMs, lat, lon, sogKn, cogDeg, headingDeg, batchId, suspect, isTrackPoint };

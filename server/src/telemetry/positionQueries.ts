@@ -9,7 +9,7 @@ import type { Fix, UnjudgedFix } from './positionTrust';
 /** Fixes closer together than this share one range scan for their neighbours. */
 const MAX_RANGE_GAP_MS = 2 * MINUTE_MS;
 
-export interface VesselFixes<Item> {
+interface VesselFixes<Item> {
   vesselId: string;
   /** In time order. */
   fixes: Item[];

@@ -89,14 +89,14 @@ export const judgeNewestFix = (
   return fix.atMs - suspicion.consistentSinceMs < CONSISTENCY_PERIOD_MS ? suspicion : null;
 };
 
-export interface Neighbours {
+interface Neighbours {
   previous?: Fix;
   next?: Fix;
   /** The last trusted fix before the one that is judged. */
   lastTrusted?: Fix;
 }
 
-/** Judges a back-filled fix. It takes the standing of its nearest neighbour in time if they agree. */
+/** Judges a back-filled fix. It gets the verdict of its nearest neighbour if they agree. */
 export const isLateFixSuspect = (fix: UnjudgedFix, neighbours: Neighbours): boolean => {
   const { previous, next, lastTrusted } = neighbours;
   const isNextNearer = !previous || (next && next.atMs - fix.atMs < fix.atMs - previous.atMs);

@@ -22,7 +22,7 @@ export const writePositions = async (db: Database, writes: VesselWrite[]): Promi
     const plannedLateFixes = planLateFixes(lateFixes, neighbours.get(write.vesselId) ?? []);
     const { planned, head } = planNewFixes(newFixes, write.head);
     write.head = head;
-    // Of one batch, only the last fix is news. The others are history for the track.
+    // Only the last fix of each batch is published. The others are announced as a track change.
     write.newFixes = planned.filter((fix, index) => fix.batchId !== planned[index + 1]?.batchId);
     const fixes = plannedLateFixes.concat(planned);
     if (fixes.length > write.newFixes.length) {

@@ -23,7 +23,8 @@ const LAUNCH_FLAGS = [
 ];
 
 /** Finds the Chromium executable: `CHROMIUM_PATH`, else `PATH`, else the standard locations. */
-export const findChromium = (env = process.env): string => {
+const findChromium = (): string => {
+  const { env } = process;
   if (env.CHROMIUM_PATH) {
     if (!existsSync(env.CHROMIUM_PATH)) {
       throw new Error(`CHROMIUM_PATH is "${env.CHROMIUM_PATH}", which does not exist.`);

@@ -5,28 +5,35 @@ import {
   formatDateAfterDays,
   ORGANISATION_NAME,
   TEST_PASSWORD,
+  type TestLogin,
 } from '../fixtures';
 import type { SimulatedUnit } from './fleetQueries';
+
+/** Adds the account of `login`, and returns `login` with the new user's id. */
+export const addTestUser = async (
+  operator: Operator,
+  orgId: string,
+  login: TestLogin,
+): Promise<TestLogin & { id: string }> => {
+  const { email, displayName, role, accountStatus, agreementDays } = login;
+  const agreementValidUntil = formatDateAfterDays(agreementDays);
+  const { id } = await operator.addUser({
+    orgId,
+    email,
+    displayName,
+    role,
+    agreementValidUntil,
+    password: TEST_PASSWORD,
+  });
+  await operator.setUser({ email, accountStatus });
+  return { ...login, id };
+};
 
 /** Adds the organisation, the test logins, the ships and their memberships. */
 export const seedAccounts = async (operator: Operator): Promise<SimulatedUnit[]> => {
   const { id: orgId } = await operator.addOrganisation({ name: ORGANISATION_NAME });
   const users = await Promise.all(
-    ALL_TEST_LOGINS.map(
-      async ({ email, displayName, role, accountStatus, agreementDays, ships }) => {
-        const agreementValidUntil = formatDateAfterDays(agreementDays);
-        const { id } = await operator.addUser({
-          orgId,
-          email,
-          displayName,
-          role,
-          agreementValidUntil,
-          password: TEST_PASSWORD,
-        });
-        await operator.setUser({ email, accountStatus });
-        return { id, ships };
-      },
-    ),
+    ALL_TEST_LOGINS.map(login => addTestUser(operator, orgId, login)),
   );
 
   const epochMs = Date.now();

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { computeImoCheckDigit, formatTimestamp, HOUR_MS } from '@headland/contract';
 import type { CleanupStack } from '../../../dev/cleanupStack';
-import {
-  formatDateAfterDays,
-  ORGANISATION_NAME,
-  TEST_LOGINS,
-  TEST_PASSWORD,
-} from '../../../dev/fixtures';
+import { ORGANISATION_NAME, TEST_LOGINS, type TestLogin } from '../../../dev/fixtures';
+import { addTestUser } from '../../../dev/fleet/seedAccounts';
 import { listSampleTimes } from '../../../dev/simulation';
 import { ShipClient, type Backend } from '../../../dev/stack';
 
@@ -23,19 +19,8 @@ export const createOrganisation = async (
   /** Formats the time `ageMs` before now, on the server's clock. */
   const formatTimeAgo = (ageMs = 0) => formatTimestamp(clock.now() - ageMs);
 
-  const addUser = async ({ displayName, role, agreementDays } = TEST_LOGINS.operator) => {
-    const email = `${randomUUID()}@example.com`;
-    const agreementValidUntil = formatDateAfterDays(agreementDays);
-    const { id } = await operator.addUser({
-      orgId,
-      email,
-      displayName,
-      role,
-      agreementValidUntil,
-      password: TEST_PASSWORD,
-    });
-    return { id, email };
-  };
+  const addUser = (login: TestLogin = TEST_LOGINS.operator) =>
+    addTestUser(operator, orgId, { ...login, email: `${randomUUID()}@example.com` });
 
   /** Adds a vessel that has not reported yet, with a unit on the real uplink. */
   const addShip = async (name, members, particulars = {}) => {

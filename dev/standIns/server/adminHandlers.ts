@@ -4,8 +4,8 @@ import { getById, selectPage } from './queries';
 import type { HandlerContext, RouteHandlers } from './routeHandler';
 import { getDetails, updateDetails, type ServerData } from './serverData';
 
-export const ONE_TIME_PASSWORD = 'canned-one-time-password';
-export const UNIT_KEY = 'canned-unit-key';
+const ONE_TIME_PASSWORD = 'canned-one-time-password';
+const UNIT_KEY = 'canned-unit-key';
 
 /** Adds an audit entry and tells the open apps to reload. */
 const recordChange = (context: HandlerContext, action: AuditAction, subjectName: string): void => {

@@ -34,7 +34,7 @@ export interface SensorObservation {
     MotionReading | TrueHeadingReading | MagneticHeadingReading | WindReading | CurrentReading;
 }
 
-export interface AisObservation {
+interface AisObservation {
   type: 'ais';
   source: string;
   isOwnShip: boolean;

@@ -9,7 +9,7 @@ export interface Sentence {
   tags: Tags;
 }
 
-export interface ParsedLine {
+interface ParsedLine {
   sentences: Sentence[];
   /** How many sentences had a missing or wrong checksum. */
   corruptCount: number;

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@headland/contract';
 import type { Observation } from '../feed/observations';
 
-export interface ReplayStep {
+interface ReplayStep {
   dueAtMs: number;
   observations: Observation[];
 }

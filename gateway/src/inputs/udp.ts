@@ -5,7 +5,7 @@ import type { InputContext, SocketAddress } from './input';
 import { NMEA_ENCODING } from './lineSplitter';
 import { runWithReconnect } from './reconnect';
 
-export interface UdpAddress extends SocketAddress {
+interface UdpAddress extends SocketAddress {
   /** The local address of the interface on which a multicast group is joined. */
   interfaceAddress?: string;
 }

@@ -19,7 +19,7 @@ const MAX_TARGET_NAMES = 20_000;
 
 export type TelemetryRecord = RecordOfKind<'position' | 'aisTarget' | 'weather'>;
 
-export interface ShipStateListener {
+interface ShipStateListener {
   onTelemetry: (record: TelemetryRecord) => void;
   onAisVoyage: (voyage: AisVoyage, nowMs: number) => void;
   onBridgeAlert: (

@@ -1,7 +1,7 @@
 import type { Store, Transaction } from './store';
 
 /** A table as one transaction sees it: the committed rows under its own changes. */
-export class TableDraft<Row> {
+class TableDraft<Row> {
   /** Undefined marks a deleted row. */
   private readonly changes = new Map<string, Row | undefined>();
 

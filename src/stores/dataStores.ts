@@ -33,7 +33,7 @@ export const createDataStores = ({ context, services, live, user }: DataStoreOpt
   const alerts = createAlertStore(context);
   const chatOutbox = createChatOutboxStore(context, live, clock);
   const chat = createChatStore(context, chatOutbox, user.id);
-  const notifications = createLiveNotifications(services, { account, alerts, fleet });
+  const push = createPushStore(context, services);
 
   return {
     clock,
@@ -44,9 +44,9 @@ export const createDataStores = ({ context, services, live, user }: DataStoreOpt
     alerts,
     chat,
     chatOutbox,
-    notifications,
+    push,
+    notifications: createLiveNotifications(services.notifier, { account, alerts, fleet, push }),
     alertQueue: createAlertQueueStore(context, alerts, connection),
-    push: createPushStore(context, services),
     roster: createRosterStore(context),
     incidentExports: createIncidentExports(context, clock, services.systemSheets),
     systemSheets: services.systemSheets,

@@ -2,18 +2,25 @@ import { buildVessel } from '../../../dev/fixtures';
 import { startSession } from '../../setup/startSession';
 
 const vessel = buildVessel();
-const startPhone = platform => startSession({ vessels: [vessel] }, { platform });
 
-test('an iPhone shows a live alert as a notification', async () => {
-  const phone = await startPhone('ios');
+/** Starts an iPhone, on a server that has an APNs key only if `deliverable` is true. */
+const startPhone = async (deliverable = false) => {
+  const phone = await startSession({ vessels: [vessel] }, { platform: 'ios' });
+  phone.api.handlers.registerPushToken = () => ({ credential: null, deliverable });
+  await phone.restart();
+  return phone;
+};
+
+test('a phone without pushes shows a live alert as a notification', async () => {
+  const phone = await startPhone();
 
   const alert = phone.fleet.raiseAlert(vessel.id);
 
   expect(phone.notifier.shown).toMatchObject([{ id: alert.id, title: 'Emergency: Kittiwake' }]);
 });
 
-test('an Android phone leaves a live alert to its push socket', async () => {
-  const phone = await startPhone('android');
+test('a phone with pushes leaves a live alert to its push', async () => {
+  const phone = await startPhone(true);
 
   phone.fleet.raiseAlert(vessel.id);
 
@@ -21,7 +28,7 @@ test('an Android phone leaves a live alert to its push socket', async () => {
 });
 
 test('an alert type that is turned off shows nothing', async () => {
-  const phone = await startPhone('ios');
+  const phone = await startPhone();
 
   phone.fleet.raiseAlert(vessel.id, { type: 'bam' });
 
@@ -29,7 +36,7 @@ test('an alert type that is turned off shows nothing', async () => {
 });
 
 test("a colleague's acknowledgement withdraws the notification", async () => {
-  const phone = await startPhone('ios');
+  const phone = await startPhone();
   const alert = phone.fleet.raiseAlert(vessel.id);
 
   phone.socket.emitFrame({
@@ -44,7 +51,7 @@ test.each([
   [null, 1],
   [vessel.id, 0],
 ])('with the visible thread %s a message shows %d notifications', async (threadId, count) => {
-  const phone = await startPhone('ios');
+  const phone = await startPhone();
   phone.getSession().stores.notifications.setVisibleThread(threadId);
 
   phone.fleet.sendMessage(vessel.id, 'Fire is out');

@@ -14,8 +14,6 @@ const RECONNECT_DELAY_MS = 2 * SECOND_MS;
 
 /** Stands in for Android's foreground service: holds the push socket, also after a reload. */
 export class BrowserPushTransport implements PushTransport {
-  readonly presentsInForeground = true;
-
   private readonly socketUrl: string;
   private readonly notifier: Notifier;
   private readonly storage: KeyValueStorage;

@@ -9,14 +9,12 @@ const REGISTRATIONS: Record<PushPlatform, PushRegistration> = {
 };
 
 export class FakePushTransport implements PushTransport {
-  readonly presentsInForeground: boolean;
   isStarted = false;
   credential: string | null = null;
 
   private readonly registration: PushRegistration;
 
   constructor(platform: PushPlatform) {
-    this.presentsInForeground = platform === 'android';
     this.registration = REGISTRATIONS[platform];
   }
 

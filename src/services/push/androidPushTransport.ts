@@ -33,8 +33,6 @@ const REVOCATION_CLOSE_CODES: readonly number[] = Object.values(CLOSE_CODES);
 
 /** Makes every decision about the push socket, which the Kotlin service only holds open. */
 export class AndroidPushTransport implements PushTransport {
-  readonly presentsInForeground = true;
-
   private readonly socket = getPushSocketModule();
   private readonly runExclusively = createSerialQueue();
   private isOutageReported = false;

@@ -9,8 +9,6 @@ export const createApnsPushTransport = (): PushTransport => {
   const apns = getApnsRegistrationModule();
 
   return {
-    presentsInForeground: false,
-
     async createRegistration() {
       const token = await rejectOnTimeout(
         apns.registerDevice(),

@@ -2,8 +2,6 @@ import type { PushRegistration } from '@headland/contract';
 
 /** Carries pushes to this phone: the push socket on Android, APNs on iOS. */
 export interface PushTransport {
-  /** False where the system hides a push while the app is open, so that the app must show it. */
-  readonly presentsInForeground: boolean;
   /** Registers with the system where needed, and returns the body of `PUT /v1/push-token`. */
   createRegistration(): Promise<PushRegistration>;
   /** Starts delivery with the credential that the server issued, which is null on iOS. */

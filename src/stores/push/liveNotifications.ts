@@ -7,15 +7,17 @@ import {
   type Alert,
   type ChatMessage,
 } from '@headland/contract';
-import type { Services } from '../../services';
+import type { Notifier } from '../../services';
 import type { AccountStore } from '../accountStore';
 import type { AlertStore } from '../alerts/alertStore';
 import type { FleetStore } from '../fleet/fleetStore';
+import type { PushStore } from './pushStore';
 
 interface NotificationSources {
   account: AccountStore;
   alerts: AlertStore;
   fleet: FleetStore;
+  push: PushStore;
 }
 
 const getSeverityIndex = (alert: Alert) => AlertSeveritySchema.options.indexOf(alert.severity);
@@ -24,13 +26,15 @@ const getSeverityIndex = (alert: Alert) => AlertSeveritySchema.options.indexOf(a
 const ignoreFailure = (operation: Promise<void>) => void operation.catch(() => undefined);
 
 /**
- * Keeps system notifications in step with live events: shows them where the push transport does
- * not while the app is open, and withdraws those that no longer need an answer.
+ * Keeps system notifications in step with live events: shows them while the server cannot
+ * push to this phone, and withdraws those that no longer need an answer.
  */
 export const createLiveNotifications = (
-  { notifier, pushTransport }: Services,
-  { account, alerts, fleet }: NotificationSources,
+  notifier: Notifier,
+  { account, alerts, fleet, push }: NotificationSources,
 ) => {
+  const isPushUnavailable = () =>
+    ['undeliverable', 'failed'].includes(push.getState().registration);
   const withdrawAlert = (alertId: string) => ignoreFailure(notifier.withdraw(alertId));
 
   return {
@@ -41,7 +45,7 @@ export const createLiveNotifications = (
       const previous = alerts.getState().alertsById.get(alert.id);
       const isEscalated = previous && getSeverityIndex(alert) < getSeverityIndex(previous);
       const isEnabled = account.getState().preferences[NOTIFY_PREFERENCE[alert.type]];
-      if ((isNew || isEscalated) && isEnabled && !pushTransport.presentsInForeground) {
+      if ((isNew || isEscalated) && isEnabled && isPushUnavailable()) {
         ignoreFailure(notifier.show(buildAlertNotification(alert)));
       } else if (alert.status === 'acknowledged' && previous?.status === 'open') {
         withdrawAlert(alert.id);
@@ -50,7 +54,7 @@ export const createLiveNotifications = (
 
     handleMessage(message: ChatMessage): void {
       const vessel = fleet.getState().vesselsById.get(message.vesselId);
-      if (vessel && message.senderKind === 'ship' && !pushTransport.presentsInForeground) {
+      if (vessel && message.senderKind === 'ship' && isPushUnavailable()) {
         ignoreFailure(notifier.show(buildChatNotification(message, vessel.name)));
       }
     },

@@ -102,3 +102,5 @@ export const createPushStore = (
       },
     };
   });
+
+export type PushStore = ReturnType<typeof createPushStore>;

@@ -1,3 +1,4 @@
+export * from './bridgeClient';
 export * from './buildPrograms';
 export * from './gatewayProcess';
 export * from './programProcess';

@@ -1,61 +1,37 @@
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { HOUR_MS } from '@headland/contract';
+import { CleanupStack } from '../../dev/cleanupStack';
 import { runQuery } from '../../dev/database';
-import { spawnGateway } from './support/gatewayProcess';
+import { buildGateway, createBridgeClient, spawnGateway } from '../../dev/programs';
 import { cleanupStack, createTemporaryDirectory, runCleanups } from './support/lifecycle';
 import { startServerWithVessel } from './support/realServer';
 import { LARGE_CHART } from './support/routes';
 import { startSatelliteLink } from './support/satelliteLink';
 import { buildAlf, buildRmc, buildSentence } from './support/sentences';
 import { startShorePeer } from './support/shorePeer';
-import { createBridgeClient } from './support/testGateway';
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'headland-gateway-build-'));
+const buildCleanup = new CleanupStack();
+let entryFile;
 
-beforeAll(() => {
-  execFileSync(process.execPath, [
-    '--import',
-    'tsx',
-    path.join(__dirname, '../build.ts'),
-    outputDirectory,
-  ]);
+beforeAll(async () => {
+  entryFile = await buildGateway(buildCleanup);
 });
 afterEach(runCleanups);
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
+afterAll(() => buildCleanup.close());
 
 const spawnBuiltGateway = (serverUrl, unitKey, dataDirectory) =>
-  spawnGateway(
-    [
-      'run',
-      '--server',
-      serverUrl,
-      '--input',
-      '-',
-      '--data-dir',
-      dataDirectory,
-      '--bridge-port',
-      '0',
-    ],
-    { UNIT_KEY: unitKey },
-    [path.join(outputDirectory, 'main.js')],
-  );
+  spawnGateway(cleanupStack, { entryFile, serverUrl, unitKey, dataDirectory });
 
-const drainOutbox = (...args) => {
-  const { child, result } = spawnBuiltGateway(...args);
-  child.stdin.end();
-  return result;
+const drainOutbox = async (...args) => {
+  const { stdin, exited } = await spawnBuiltGateway(...args);
+  stdin.end();
+  await exited;
 };
 
 test('serves the bridge page from outside the checkout', async () => {
   const { url, unitKey } = await startShorePeer();
-  const bridgeUrl = await spawnBuiltGateway(
-    url,
-    unitKey,
-    await createTemporaryDirectory(),
-  ).waitForBridgeUrl();
+  const { bridgeUrl } = await spawnBuiltGateway(url, unitKey, await createTemporaryDirectory());
   expect(await (await fetch(`${bridgeUrl}/main.js`)).text()).toContain('Raise emergency');
 });
 
@@ -78,16 +54,16 @@ test('after nine hours without a link and a kill, the emergency arrives first an
   const startMs = Date.now() - 9 * HOUR_MS;
 
   link.isUp = false;
-  const gateway = spawnBuiltGateway(link.url, unitKey, dataDirectory);
-  const bridge = createBridgeClient(await gateway.waitForBridgeUrl());
+  const gateway = await spawnBuiltGateway(link.url, unitKey, dataDirectory);
+  const bridge = createBridgeClient(gateway.bridgeUrl);
   const lines = Array.from({ length: expectedCounts.positions }, (_, index) => [
     buildRmc({ atMs: startMs + index * 10_000 }),
     ...(index % 30 === 0 ? [buildSentence('WIMWD,270,T,,M,20,N,,M')] : []),
   ]).flat();
-  gateway.child.stdin.write(`${[buildAlf(), ...lines].join('\n')}\n`);
+  gateway.stdin.write(`${[buildAlf(), ...lines].join('\n')}\n`);
   await bridge.waitForState(state => state.link.queuedCount === lines.length + 1);
   await bridge.sendCommand('raiseEmergency', { text: 'Fire' });
-  await gateway.killProcess();
+  await gateway.kill();
 
   link.isUp = true;
   await drainOutbox(link.url, unitKey, dataDirectory);

@@ -1,24 +1,22 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { addCleanup, waitUntil } from './lifecycle';
+import { addCleanup } from './lifecycle';
 
 const SOURCE_ENTRY = ['--import', 'tsx', path.join(__dirname, '../../src/main.ts')];
 
 /** Runs the gateway's command line in a process of its own. */
-export const spawnGateway = (args: string[], env = {}, entry = SOURCE_ENTRY) => {
-  const child = spawn(process.execPath, [...entry, ...args], {
+export const spawnGateway = (args: string[], env = {}) => {
+  const child = spawn(process.execPath, [...SOURCE_ENTRY, ...args], {
     env: { ...process.env, UNIT_KEY: '', BRIDGE_PASSCODE: '', ...env },
   });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', chunk => (output.stdout += chunk));
   child.stderr.on('data', chunk => (output.stderr += chunk));
   const result = once(child, 'close').then(() => ({ exitCode: child.exitCode, ...output }));
-  const killProcess = () => {
+  addCleanup(() => {
     child.kill('SIGKILL');
     return result;
-  };
-  addCleanup(killProcess);
-  const waitForBridgeUrl = () => waitUntil(() => /"bridgeUrl":"([^"]+)"/.exec(output.stdout)?.[1]);
-  return { child, result, killProcess, waitForBridgeUrl };
+  });
+  return { child, result };
 };

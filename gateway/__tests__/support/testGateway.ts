@@ -1,30 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
+import { createBridgeClient } from '../../../dev/programs';
 import { startGateway, type GatewayOptions } from '../../src';
-import type { BridgeState } from '../../src/bridge/bridgeState';
-import { addCleanup, createTemporaryDirectory, waitUntil } from './lifecycle';
+import { addCleanup, createTemporaryDirectory } from './lifecycle';
 import { startShorePeer } from './shorePeer';
-
-export const createBridgeClient = (bridgeUrl: string) => {
-  const getState = async (): Promise<BridgeState> => (await fetch(`${bridgeUrl}/api/state`)).json();
-  const postJson = (route: string, body: unknown) =>
-    fetch(`${bridgeUrl}/api/${route}`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-  return {
-    getState,
-    postJson,
-    sendCommand: (name: string, body = {}) => postJson(`commands/${name}`, body),
-    waitForState: (isExpected: (state: BridgeState) => unknown) =>
-      waitUntil(async () => {
-        const state = await getState();
-        return isExpected(state) ? state : null;
-      }),
-  };
-};
 
 /** Starts a gateway in this process that reads the lines which the test writes. */
 export const startTestGateway = async (

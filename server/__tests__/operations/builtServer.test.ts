@@ -1,46 +1,32 @@
-import { execFileSync, spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { CleanupStack } from '../../../dev/cleanupStack';
+import { buildServer, spawnServer } from '../../../dev/programs';
+import { startDatabaseProxy } from '../../../dev/proxies';
 import { buildAlert, PASSWORD, setUpTestBed, waitUntil } from '../support';
 import { startApnsServer } from '../support/apnsServer';
-import { startDatabaseProxy } from '../support/tcpProxy';
 
 const bed = setUpTestBed();
-const outputDirectory = mkdtempSync(join(tmpdir(), 'headland-server-'));
+const buildCleanup = new CleanupStack();
+let entryFile;
 
-beforeAll(() => {
-  execFileSync(process.execPath, [join(__dirname, '../../build.mjs'), outputDirectory]);
+beforeAll(async () => {
+  entryFile = await buildServer(buildCleanup);
 });
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
-
-const getOptions = env => ({
-  cwd: outputDirectory,
-  env: { DATABASE_URL: bed.getDatabaseUrl(), PORT: '0', ...env },
-});
+afterAll(() => buildCleanup.close());
 
 const runCommand = (commandLine, { input, env } = {}) =>
-  spawnSync(process.execPath, ['main.mjs', ...commandLine.split(' ')], {
-    ...getOptions(env),
+  spawnSync(process.execPath, [entryFile, ...commandLine.split(' ')], {
+    env: { DATABASE_URL: bed.getDatabaseUrl(), PORT: '0', ...env },
     input,
     encoding: 'utf8',
   });
 
 const readResult = (commandLine, options) => JSON.parse(runCommand(commandLine, options).stdout);
 
-const spawnServer = async env => {
-  const child = spawn(process.execPath, ['main.mjs', 'serve'], getOptions(env));
-  bed.addCleanup(() => child.kill('SIGKILL'));
-  let output = '';
-  child.stdout.on('data', data => (output += data));
-  const [, url] = await waitUntil(() => /"url":"(.+?)"/.exec(output));
-  const stop = async signal => {
-    child.kill(signal);
-    return (await once(child, 'exit'))[0];
-  };
-  return { url, stop };
-};
+const spawnBuiltServer = env =>
+  spawnServer(bed, { entryFile, databaseUrl: bed.getDatabaseUrl(), env });
 
 test("the operator's commands set up a user who sees a vessel", async () => {
   const org = readResult('add-org --name Northern');
@@ -88,7 +74,7 @@ test.each([
   ['migrate', { DATABASE_URL: '' }, 'DATABASE_URL'],
   [
     'serve',
-    { DATABASE_URL: `postgresql://${encodeURIComponent(outputDirectory)}/none` },
+    { DATABASE_URL: `postgresql://${encodeURIComponent(__dirname)}/none` },
     'Cannot use the database',
   ],
   ['srve', {}, 'unknown command'],
@@ -99,19 +85,19 @@ test.each([
 });
 
 test('SIGTERM closes the sockets and exits with 0', async () => {
-  const server = await spawnServer();
+  const server = await spawnBuiltServer();
   const live = await (await bed.addFleet()).user.openLive(server);
-  expect(await server.stop('SIGTERM')).toBe(0);
+  expect(await server.stop()).toBe(0);
   expect((await live.closed).code).toBe(1001);
 });
 
 test("a kill between an alert's commit and its push loses no push and doubles none", async () => {
   const { user, admin, vessel } = await bed.addFleet();
   const credentials = [await user.registerPhone(), await admin.registerPhone()];
-  const killedServer = await spawnServer();
+  const killedServer = await spawnBuiltServer();
   await vessel.postRecords([buildAlert()], killedServer);
-  await killedServer.stop('SIGKILL');
-  const server = await spawnServer();
+  await killedServer.kill();
+  const server = await spawnBuiltServer();
   for (const credential of credentials) {
     const phone = await bed.openPushSocket(credential, server);
     expect(await phone.flushFrames('push')).toMatchObject([
@@ -123,11 +109,11 @@ test("a kill between an alert's commit and its push loses no push and doubles no
 test('a server with an APNs key survives a database outage and sends pushes after it', async () => {
   const [apns, proxy] = [await startApnsServer(), await startDatabaseProxy(bed.getDatabaseUrl())];
   bed.addCleanup(apns.close);
-  bed.addCleanup(proxy.close);
+  bed.addCleanup(() => proxy.close());
   const { key, ca, keyId, teamId, host, port } = apns.config;
-  writeFileSync(join(outputDirectory, 'key.p8'), key);
-  writeFileSync(join(outputDirectory, 'ca.pem'), ca);
-  const server = await spawnServer({
+  writeFileSync(join(dirname(entryFile), 'key.p8'), key);
+  writeFileSync(join(dirname(entryFile), 'ca.pem'), ca);
+  const server = await spawnBuiltServer({
     DATABASE_URL: proxy.databaseUrl,
     APNS_KEY_FILE: 'key.p8',
     APNS_CA_FILE: 'ca.pem',

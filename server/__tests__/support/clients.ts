@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { API_ROUTES, buildRoutePath, ErrorBodySchema } from '@headland/contract';
 import * as v from 'valibot';
 import WebSocket from 'ws';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../../../dev/waitUntil';
 
 /** Calls a route of the contract. A JSON answer must match the contract's schema. */
 export const callRoute = async (serverUrl, secret, name, { params, query, body, headers } = {}) => {

@@ -1,4 +1,4 @@
+export * from '../../../dev/waitUntil';
 export * from './clients';
 export * from './records';
 export * from './testBed';
-export * from './waitUntil';

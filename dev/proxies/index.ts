@@ -1,0 +1,2 @@
+export * from './databaseProxy';
+export * from './tcpProxy';

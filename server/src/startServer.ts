@@ -40,13 +40,9 @@ export interface RunningServer {
 
 type Cleanup = () => Promise<unknown>;
 
-const createHandlers = (
-  context: ServerContext,
-  pipeline: IngestPipeline,
-  listener: EventListener,
-): RouteHandlers => ({
+const createHandlers = (context: ServerContext, pipeline: IngestPipeline): RouteHandlers => ({
   getHealth: () => {
-    if (!listener.isConnected || pipeline.isDraining) {
+    if (!context.events.isListening || pipeline.isDraining) {
       throw new ApiError('unavailable', 'The server is not ready.');
     }
     return { status: 'ok' };
@@ -82,7 +78,7 @@ const startParts = async (
   const telemetry = createContext(POOL_SIZES.telemetry);
   const urgent = createContext(POOL_SIZES.urgent);
 
-  const listener = new EventListener(clientConfig, events, logger);
+  const listener = new EventListener(clientConfig, { clock, events, logger });
   await listener.connect();
   cleanups.push(() => listener.stop());
 
@@ -102,7 +98,7 @@ const startParts = async (
   cleanups.push(async () => metricsServer?.close());
 
   const pipeline = new IngestPipeline({ telemetry, urgent }, metrics);
-  const handlers = createHandlers(requests, pipeline, listener);
+  const handlers = createHandlers(requests, pipeline);
   const app = await buildApp(requests, { handlers, metrics, trustedProxies });
   cleanups.push(() => {
     const timer = setTimeout(() => app.server.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS);
@@ -114,7 +110,9 @@ const startParts = async (
     // A whole fleet can reconnect at once, and its key checks must not queue ahead of an alert.
     createUplinkEndpoint(requests, pipeline),
   ];
-  cleanups.push(attachSocketEndpoints(app.server, endpoints, { logger, metrics }).close);
+  const sockets = attachSocketEndpoints(app.server, endpoints, { logger, metrics });
+  events.subscribe('listenerUnavailable', sockets.disconnectClients);
+  cleanups.push(sockets.close);
   cleanups.push(() => pipeline.drain());
 
   const url = await app.listen({ host, port, backlog: 4096 });

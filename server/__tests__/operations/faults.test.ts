@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { CLOSE_CODES, DAY_MS, SECOND_MS } from '@headland/contract';
+import { CLOSE_CODES, DAY_MS, MINUTE_MS, SECOND_MS } from '@headland/contract';
+import { startDatabaseProxy } from '../../../dev/proxies';
 import { buildAlert, buildPosition, buildTrack, clock, setUpTestBed, waitUntil } from '../support';
-import { startDatabaseProxy } from '../support/tcpProxy';
+
+const TRY_AGAIN_LATER = 1013;
 
 const bed = setUpTestBed();
 
 const addServerBehindProxy = async () => {
   const proxy = await startDatabaseProxy(bed.getDatabaseUrl());
   const server = await bed.addServer({ databaseUrl: proxy.databaseUrl });
-  bed.addCleanup(proxy.close);
+  bed.addCleanup(() => proxy.close());
   const waitForHealth = expectedStatus =>
     waitUntil(
       async () =>
@@ -27,6 +29,12 @@ const addServerBehindProxy = async () => {
     },
   };
 };
+
+const openEachSocket = async (server, user, vessel) => [
+  await vessel.openUplink(server),
+  await user.openLive(server),
+  await user.openPhone(server),
+];
 
 test('a database outage gives 503, and the server recovers by itself', async () => {
   const { server, cutDatabase, restoreDatabase } = await addServerBehindProxy();
@@ -49,7 +57,7 @@ test('during an outage nothing is acknowledged, and no socket is told that its s
   const live = await bed.openLiveSocket(user.token, server);
   const phone = await bed.openPushSocket(await user.registerPhone(), server);
   for (const { closed, frames } of [uplink, live, phone]) {
-    expect((await closed).code).toBe(1013);
+    expect((await closed).code).toBe(TRY_AGAIN_LATER);
     expect(frames).toEqual([]);
   }
 });
@@ -62,11 +70,7 @@ test('after losing LISTEN, a server delivers what it missed and makes its apps r
     senderLive.sendFrame({ type: 'chat.send', vesselId: vessel.id, body, clientId: randomUUID() });
   sendMessage('Before');
   await senderLive.waitForFrame('chat.accepted');
-  const [uplink, live, phone] = [
-    await vessel.openUplink(server),
-    await user.openLive(server),
-    await user.openPhone(server),
-  ];
+  const [uplink, live, phone] = await openEachSocket(server, user, vessel);
   await uplink.waitForFrame('chat');
 
   await cutDatabase();
@@ -83,17 +87,24 @@ test('after losing LISTEN, a server delivers what it missed and makes its apps r
 test('after losing LISTEN, a server applies the revocations that it missed', async () => {
   const { server, cutDatabase, restoreDatabase } = await addServerBehindProxy();
   const { user, admin, vessel } = await bed.addFleet();
-  const sockets = [
-    await vessel.openUplink(server),
-    await user.openLive(server),
-    await user.openPhone(server),
-  ];
+  const sockets = await openEachSocket(server, user, vessel);
   await cutDatabase();
   await user.call('signOut');
   await admin.call('replaceUnitKey', { params: vessel.params });
   await restoreDatabase();
   for (const { closed } of sockets) {
     expect((await closed).code).toBe(CLOSE_CODES.unauthenticated);
+  }
+});
+
+test('a server that stays without LISTEN sends its idle clients to another server', async () => {
+  const { server, cutDatabase } = await addServerBehindProxy();
+  const { user, vessel } = await bed.addFleet();
+  const sockets = await openEachSocket(server, user, vessel);
+  await cutDatabase();
+  clock.advance(MINUTE_MS);
+  for (const { closed } of sockets) {
+    expect((await closed).code).toBe(TRY_AGAIN_LATER);
   }
 });
 
@@ -114,7 +125,7 @@ test('an alert whose commit succeeded without an answer is pushed, and stored on
   const { user, vessel } = await bed.addFleet();
   const phone = await user.openPhone(server);
   const records = [buildAlert()];
-  proxy.loseNextCommitAnswer();
+  proxy.dropNextCommitResponse();
   await expect(vessel.postRecords(records, server)).rejects.toThrow('503');
   await phone.waitForFrame('push');
   await vessel.postRecords(records, server);

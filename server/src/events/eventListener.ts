@@ -1,38 +1,40 @@
 import { computeBackoffMs, SECOND_MS } from '@headland/contract';
 import pg from 'pg';
-import type { Logger } from 'pino';
-import { EVENT_CHANNEL, type EventBus } from './eventBus';
+import type { ServerContext } from '../core';
+import { EVENT_CHANNEL } from './eventBus';
 
 const PROBE_INTERVAL_MS = 3 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 5 * SECOND_MS;
 const RECONNECT_BACKOFF = { baseMs: 100, maxMs: 2 * SECOND_MS };
+/** A shorter outage is repaired sooner than clients could reconnect to another server. */
+const OUTAGE_GRACE_MS = 3 * SECOND_MS;
 
-/** Holds the LISTEN connection, and emits `eventsMissed` each time that it has to replace it. */
+/**
+ * Holds the LISTEN connection. It emits `eventsMissed` each time that it has replaced it, and
+ * `listenerUnavailable` for each failed attempt after `OUTAGE_GRACE_MS`.
+ */
 export class EventListener {
   private client: pg.Client | null = null;
   private timer: NodeJS.Timeout | undefined;
+  private disconnectedAtMs = 0;
   private isStopped = false;
 
   constructor(
     private readonly config: pg.ClientConfig,
-    private readonly events: EventBus,
-    private readonly logger: Logger,
+    private readonly context: Pick<ServerContext, 'clock' | 'events' | 'logger'>,
   ) {}
-
-  get isConnected(): boolean {
-    return this.client !== null;
-  }
 
   async connect(): Promise<void> {
     const client = new pg.Client({
       ...this.config,
       application_name: 'headland-listener',
+      connectionTimeoutMillis: PROBE_TIMEOUT_MS,
       query_timeout: PROBE_TIMEOUT_MS,
     });
     client.on('error', error => this.replaceClient(client, error));
     client.on('notification', ({ payload = '' }) => {
       try {
-        this.events.receivePayload(payload);
+        this.context.events.receivePayload(payload);
       } catch (error) {
         this.replaceClient(client, error);
       }
@@ -47,16 +49,21 @@ export class EventListener {
     if (this.isStopped) {
       return client.end();
     }
-    this.client = client;
+    this.setClient(client);
     this.scheduleProbe(client);
   }
 
   async stop(): Promise<void> {
     const { client } = this;
     this.isStopped = true;
-    this.client = null;
+    this.setClient(null);
     clearTimeout(this.timer);
     await client?.end();
+  }
+
+  private setClient(client: pg.Client | null): void {
+    this.client = client;
+    this.context.events.isListening = client !== null;
   }
 
   /** A connection that only receives cannot tell a quiet database from a broken network. */
@@ -76,8 +83,9 @@ export class EventListener {
     if (client !== this.client) {
       return;
     }
-    this.logger.warn({ err: error }, 'LISTEN connection lost');
-    this.client = null;
+    this.context.logger.warn({ err: error }, 'LISTEN connection lost');
+    this.disconnectedAtMs = this.context.clock.now();
+    this.setClient(null);
     clearTimeout(this.timer);
     void client.end();
     this.scheduleReconnect(0);
@@ -87,13 +95,19 @@ export class EventListener {
     if (this.isStopped) {
       return;
     }
+    const { clock, events, logger } = this.context;
     const reconnect = () =>
       this.connect().then(
         () => {
-          this.logger.info('LISTEN connection restored');
-          this.events.emit({ kind: 'eventsMissed' });
+          logger.info('LISTEN connection restored');
+          events.emit({ kind: 'eventsMissed' });
         },
-        () => this.scheduleReconnect(attempt + 1),
+        () => {
+          if (clock.now() - this.disconnectedAtMs >= OUTAGE_GRACE_MS) {
+            events.emit({ kind: 'listenerUnavailable' });
+          }
+          this.scheduleReconnect(attempt + 1);
+        },
       );
     this.timer = setTimeout(() => void reconnect(), computeBackoffMs(attempt, RECONNECT_BACKOFF));
   }

@@ -35,6 +35,8 @@ export type ServerEvent =
   | { kind: 'pushesQueued'; deviceIds: string[] }
   /** UTC midnight has passed, so agreements may have expired. */
   | { kind: 'dateChanged' }
+  /** The LISTEN connection stays down, so clients are better served by another server. */
+  | { kind: 'listenerUnavailable' }
   /** Any event may have been lost, so every subscriber reads its state again. */
   | { kind: 'eventsMissed' };
 

@@ -1,19 +1,22 @@
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Socket } from 'node:net';
 import { ERROR_STATUS, SECOND_MS } from '@headland/contract';
 import type { Logger } from 'pino';
 import { WebSocketServer, type ServerOptions, type WebSocket } from 'ws';
 import { createNotFoundError, getBearerSecret, toApiError, type ApiError } from '../core';
 import type { Metrics } from '../metrics';
+import { closeAsUnavailable } from './frames';
 import { startHeartbeat } from './heartbeat';
+import { registerTransport } from './termination';
 
 const GOING_AWAY = 1001;
 const SHUTDOWN_TIMEOUT_MS = 2 * SECOND_MS;
 
-type ConnectionHandler = (socket: WebSocket) => void;
+type ConnectionHandler = (socket: WebSocket, transport: Socket) => void;
 
 export interface SocketEndpoint {
   path: string;
-  options: Pick<ServerOptions, 'maxPayload' | 'perMessageDeflate'>;
+  options: Pick<ServerOptions, 'maxPayload' | 'perMessageDeflate' | 'allowSynchronousEvents'>;
   heartbeatIntervalMs: number;
   /** Returns the handler of the new socket, or throws to refuse the upgrade. */
   acceptUpgrade(bearerSecret: string): ConnectionHandler | Promise<ConnectionHandler>;
@@ -65,9 +68,10 @@ export const attachSocketEndpoints = (
     const { endpoint, server } = route;
     const handleConnection = await endpoint.acceptUpgrade(getBearerSecret(request.headers));
     server.handleUpgrade(request, request.socket, head, socket => {
+      registerTransport(socket, request.socket);
       monitorSocket(socket, endpoint.path);
       startHeartbeat(socket, request.socket, endpoint.heartbeatIntervalMs);
-      handleConnection(socket);
+      handleConnection(socket, request.socket);
     });
   };
 
@@ -79,5 +83,9 @@ export const attachSocketEndpoints = (
     );
   });
 
-  return { close: () => Promise.all(routes.map(({ server }) => closeSocketServer(server))) };
+  return {
+    disconnectClients: () =>
+      routes.forEach(({ server }) => server.clients.forEach(closeAsUnavailable)),
+    close: () => Promise.all(routes.map(({ server }) => closeSocketServer(server))),
+  };
 };

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import WebSocket, { WebSocketServer } from 'ws';
 import { isOpen, sendJson } from '../../src/sockets';
 import { startHeartbeat } from '../../src/sockets/heartbeat';
+import { registerTransport } from '../../src/sockets/termination';
 
 const ABNORMAL_CLOSURE = 1006;
 
@@ -15,6 +16,7 @@ beforeEach(async () => {
   await once(server, 'listening');
   client = new WebSocket(`ws://127.0.0.1:${server.address().port}`);
   [[socket, request]] = await Promise.all([once(server, 'connection'), once(client, 'open')]);
+  registerTransport(socket, request.socket);
   client.pause();
 });
 
@@ -23,12 +25,21 @@ afterEach(() => {
   server.close();
 });
 
+const LARGE_JSON = JSON.stringify('x'.repeat(50 * 1024 * 1024));
+
 test('a stalled reader is dropped instead of buffered without limit', () => {
-  const json = JSON.stringify('x'.repeat(1024 * 1024));
-  for (let count = 0; count < 50; count++) {
-    sendJson(socket, json);
-  }
+  sendJson(socket, LARGE_JSON);
+  sendJson(socket, '{}');
   expect(isOpen(socket)).toBe(false);
+});
+
+test("a dropped reader's buffered writes share one error", async () => {
+  const sendText = text => new Promise(resolve => socket.send(text, resolve));
+  const writeErrors = Promise.all([LARGE_JSON, '1', '2'].map(sendText));
+  sendJson(socket, '{}');
+  const [, firstError, secondError] = await writeErrors;
+  expect(firstError).toBeTruthy();
+  expect(secondError).toBe(firstError);
 });
 
 test('a peer that answers no ping is dropped', async () => {

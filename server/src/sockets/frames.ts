@@ -1,6 +1,7 @@
 import { CLOSE_CODES } from '@headland/contract';
 import type { RawData, WebSocket } from 'ws';
 import type { ApiError } from '../core';
+import { dropStalledPeer } from './termination';
 
 /** A peer that falls this far behind is dropped. It reloads when it reconnects. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
@@ -14,7 +15,7 @@ export const isOpen = (socket: WebSocket): boolean => socket.readyState === sock
 
 export const sendJson = (socket: WebSocket, json: string): void => {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-    socket.terminate();
+    dropStalledPeer(socket);
   } else if (isOpen(socket)) {
     // A deflate context would cost each socket 256 KiB.
     socket.send(json, { compress: false });

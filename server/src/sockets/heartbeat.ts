@@ -1,5 +1,6 @@
 import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
+import { dropStalledPeer } from './termination';
 
 /**
  * Pings a peer that was silent for one interval and drops it after another. Any byte counts as
@@ -11,7 +12,7 @@ export const startHeartbeat = (socket: WebSocket, transport: Socket, intervalMs:
   const timer = setInterval(() => {
     const isSilent = transport.bytesRead === bytesRead && !socket.isPaused;
     if (isSilent && isAwaitingPong) {
-      socket.terminate();
+      dropStalledPeer(socket);
     } else if (isSilent) {
       socket.ping();
     }

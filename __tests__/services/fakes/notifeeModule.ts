@@ -4,7 +4,6 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 const NOTIFEE_EVENT_NAME = 'app.notifee.notification-event';
 
 const displayedById = new Map();
-let postCount = 0;
 
 const cancelByIds = async ids => ids.forEach(id => displayedById.delete(id));
 
@@ -12,8 +11,11 @@ const createMethods = () => ({
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   displayNotification: jest.fn(async notification => {
-    postCount += 1;
-    displayedById.set(notification.id, { id: notification.id, date: `${postCount}`, notification });
+    displayedById.set(notification.id, {
+      id: notification.id,
+      date: `${Date.now()}`,
+      notification,
+    });
   }),
   getDisplayedNotifications: async () => [...displayedById.values()],
   cancelDisplayedNotification: id => cancelByIds([id]),

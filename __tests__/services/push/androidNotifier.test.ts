@@ -14,7 +14,7 @@ const notifier = createNotifeeNotifier(jest.fn());
 
 const showNotification = async (overrides = {}) => {
   const notification = buildNotification(overrides);
-  await notifier.show(notification);
+  await Promise.all([notifier.show(notification), jest.advanceTimersByTimeAsync(2000)]);
   return getDisplayedNotification(notification.id);
 };
 
@@ -24,6 +24,7 @@ const showBridgeAlerts = async count => {
   }
 };
 
+jest.useFakeTimers();
 beforeEach(resetNotifeeModule);
 
 describe('show', () => {
@@ -58,6 +59,29 @@ describe('show', () => {
     expect(notifeeModule.createChannels.mock.lastCall[0]).toContainEqual(
       expect.objectContaining({ id: channel, sound: 'default' }),
     );
+  });
+
+  test('holds an emergency until a second after the previous sound', async () => {
+    await notifier.show(buildNotification({ id: 'bam-1', channel: 'bam' }));
+    void notifier.show(buildNotification());
+
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(getDisplayedIds()).toEqual(['bam-1']);
+
+    await jest.advanceTimersByTimeAsync(100);
+    expect(getDisplayedIds()).toEqual(['bam-1', ALERT_ID]);
+  });
+
+  test.each([
+    [1, 'soundless'],
+    [6, undefined],
+  ])('puts a message %d minutes after an emergency in group %s', async (minutes, groupId) => {
+    await showNotification();
+    jest.advanceTimersByTime(minutes * 60_000);
+
+    const { android } = await showNotification({ id: 'chat-1', channel: 'chat' });
+
+    expect(android.groupId).toBe(groupId);
   });
 
   test('opens the app on a tap', async () => {

@@ -9,6 +9,17 @@ test('registers once for a launch, however often it reloads', async () => {
   expect(phone.pushTransport.isStarted).toBe(true);
 });
 
+test('registers again after the background, where the server may have dropped it', async () => {
+  const phone = await startSession();
+  const { sync } = phone.getSession().stores;
+  sync.suspend();
+
+  sync.resume();
+  await advanceTime();
+
+  expect(phone.api.listRequests('registerPushToken')).toHaveLength(2);
+});
+
 test('deregisters when the permission is withdrawn, so that the phone counts as mute', async () => {
   const phone = await startSession();
   phone.notifier.access.isPermitted = false;

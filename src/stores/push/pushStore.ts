@@ -20,6 +20,8 @@ export interface PushState {
   hydrate: () => Promise<void>;
   /** Registers for pushes while they are permitted, so that the server knows who can be woken. */
   syncRegistration: () => Promise<void>;
+  /** Makes the next sync register again, since the server may have dropped this phone. */
+  invalidateRegistration: () => void;
   requestPermission: () => Promise<void>;
   postponePermission: () => void;
   openNotificationSettings: () => Promise<void>;
@@ -85,6 +87,12 @@ export const createPushStore = (
         await syncRegistration();
       },
 
+      invalidateRegistration: () => {
+        if (get().registration === 'registered') {
+          set({ registration: 'unknown' });
+        }
+      },
+
       postponePermission: () => setPromptStage('postponed'),
       openNotificationSettings: () => notifier.openNotificationSettings(),
       openBatterySettings: () => notifier.openBatterySettings(),
@@ -94,7 +102,7 @@ export const createPushStore = (
           await api.request('sendTestNotification', {});
         } catch (error) {
           if (getErrorCode(error) === 'noPushDevice') {
-            set({ registration: 'unknown' });
+            get().invalidateRegistration();
             void syncRegistration();
           }
           throw error;

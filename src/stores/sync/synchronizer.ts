@@ -81,8 +81,14 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
     }
   };
 
-  const handleDisconnect = () => {
+  // Without the socket the app cannot learn of a lapse of the account, which ends its pushes.
+  const markDisconnected = () => {
     connection.setState({ isLive: false });
+    stores.push.getState().invalidateRegistration();
+  };
+
+  const handleDisconnect = () => {
+    markDisconnected();
     if (!connection.getState().isOffline) {
       void reload();
     }
@@ -90,7 +96,7 @@ export const createSynchronizer = (options: SynchronizerOptions) => {
 
   const closeSocket = () => {
     live.disconnect();
-    connection.setState({ isLive: false });
+    markDisconnected();
   };
 
   /** Stops live updates while the app is in the background, where pushes carry the alerts. */

@@ -35,7 +35,8 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
       credential_hash text unique,
       -- A reissued credential. It replaces the one above when it first connects.
       pending_credential_hash text unique,
-      apns_token text unique
+      apns_token text unique,
+      last_seen_at timestamptz not null
     );
 
     -- A device has at most one waiting delivery for each notification: a newer one replaces it.

@@ -1,4 +1,5 @@
-import { buildNewVessel, setUpTestBed } from '../support';
+import { MINUTE_MS } from '@headland/contract';
+import { buildNewVessel, clock, setUpTestBed } from '../support';
 
 const bed = setUpTestBed();
 
@@ -77,6 +78,7 @@ test.each([
     'lost the vessel',
     ({ admin, membership }) => admin.call('removeMembership', { params: membership }),
   ],
+  [0, 'has a phone that was last seen 31 minutes ago', () => clock.advance(31 * MINUTE_MS)],
 ])(
   'the roster counts %d members to wake when the only one %s',
   async (notifiableMemberCount, _, applyChange) => {

@@ -199,3 +199,14 @@ test('an iPhone is told that it is unreachable while APNs is not configured', as
   expect(answer).toEqual({ credential: null, deliverable: false });
   expect(await user.getErrorCode('sendTestNotification')).toBe('noPushDevice');
 });
+
+test('a phone that answers heartbeats keeps counting toward who would be woken', async () => {
+  const { user, admin } = await bed.addFleet();
+  const phone = await user.openPhone();
+  clock.advance(31 * MINUTE_MS);
+
+  phone.socket.pong();
+  await phone.flushFrames('push');
+
+  expect((await admin.call('getRoster')).vessels).toMatchObject([{ notifiableMemberCount: 1 }]);
+});

@@ -142,6 +142,7 @@ export interface Tables {
     credentialHash: string | null;
     pendingCredentialHash: string | null;
     apnsToken: string | null;
+    lastSeenAt: string;
   };
   pushDeliveries: {
     id: Generated<number>;

@@ -1,9 +1,13 @@
+import { MINUTE_MS } from '@headland/contract';
 import { sql } from 'kysely';
 import { isAccountUsable, isNotificationEnabled } from '../accounts';
-import type { Context } from '../core';
-import type { Database, PushSubject, Tables } from '../db';
+import { getTimestamp, type Context } from '../core';
+import { matchAnyUuid, type Database, type PushSubject, type Tables } from '../db';
 
 type PushContext = Omit<Context, 'events'>;
+
+/** An Android phone unseen for longer is off, out of reach or no longer has the app. */
+const MAX_UNSEEN_MS = 30 * MINUTE_MS;
 
 /** Selects the devices that can be reached and whose account may use the service. */
 const selectReachableDevices = ({ db, clock, isApnsEnabled }: PushContext) =>
@@ -41,7 +45,13 @@ export const countNotifiableMembers = async (context: PushContext, orgId: string
   const notifiableUserIds = selectReachableDevices(context)
     .select('users.id')
     .where('users.orgId', '=', orgId)
-    .where(isNotificationEnabled('emergency'));
+    .where(isNotificationEnabled('emergency'))
+    .where(eb =>
+      eb.or([
+        eb('devices.platform', '=', 'ios'),
+        eb('devices.lastSeenAt', '>=', getTimestamp(context.clock, -MAX_UNSEEN_MS)),
+      ]),
+    );
   const rows = await context.db
     .selectFrom('fleetMemberships')
     .select(({ fn }) => ['vesselId', fn.countAll<number>().as('memberCount')])
@@ -59,14 +69,14 @@ export const upsertDevice = async (
   db: Database,
   device: Omit<Tables['pushDevices'], 'id' | 'pendingCredentialHash'>,
 ) => {
-  const { sessionId, platform, apnsToken, credentialHash } = device;
+  const { sessionId, platform, apnsToken, credentialHash, lastSeenAt } = device;
   await db
     .deleteFrom('pushDevices')
     .where('apnsToken', '=', apnsToken)
     .where('sessionId', '<>', sessionId)
     .execute();
   // The old credential stays valid, because the answer with the new one may never arrive.
-  const change = { platform, apnsToken, pendingCredentialHash: credentialHash };
+  const change = { platform, apnsToken, lastSeenAt, pendingCredentialHash: credentialHash };
   await db
     .insertInto('pushDevices')
     .values(device)
@@ -83,6 +93,14 @@ export const activateCredentials = async (db: Database, credentialHashes: string
       pendingCredentialHash: null,
     }))
     .where('pendingCredentialHash', '=', sql<string>`any(${credentialHashes})`)
+    .execute();
+};
+
+export const markDevicesSeen = async ({ db, clock }: PushContext, deviceIds: string[]) => {
+  await db
+    .updateTable('pushDevices')
+    .set({ lastSeenAt: getTimestamp(clock) })
+    .where('id', '=', matchAnyUuid(deviceIds))
     .execute();
 };
 

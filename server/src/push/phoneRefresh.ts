@@ -4,7 +4,7 @@ import { checkSession, findSessions } from '../accounts';
 import { ApiError, appendToGroup, type Context } from '../core';
 import { closeAsRefused, sendFrame } from '../sockets';
 import { listDeliveries, type Delivery } from './deliveryQueries';
-import { activateCredentials, findDevices } from './deviceQueries';
+import { activateCredentials, findDevices, markDevicesSeen } from './deviceQueries';
 import { prepareDeliveries } from './prepareDeliveries';
 
 /** An Android phone's push socket. */
@@ -16,6 +16,8 @@ export interface Phone {
   /** The deliveries sent on this connection and not yet completed, by id. */
   sentDeliveries: Map<string, { delivery: Delivery; isConfirmed: boolean }>;
   isPongDue: boolean;
+  /** True from a connection or a heartbeat until that contact is stored. */
+  hasNewContact: boolean;
 }
 
 /** Closes the sockets that are no longer authorized. Returns the others by device id. */
@@ -49,6 +51,17 @@ const verifyPhones = async (context: Context, phones: Phone[]) => {
   return phonesByDevice;
 };
 
+const storeContacts = async (context: Context, phones: Phone[]) => {
+  const seenPhones = phones.filter(phone => phone.hasNewContact);
+  for (const phone of seenPhones) {
+    phone.hasNewContact = false;
+  }
+  const deviceIds = seenPhones.flatMap(phone => phone.identity?.deviceId ?? []);
+  if (deviceIds.length > 0) {
+    await markDevicesSeen(context, deviceIds);
+  }
+};
+
 /** Verifies each phone, sends what waits for it, and only then answers its ping. */
 export const refreshPhones = async (context: Context, phones: Phone[]): Promise<void> => {
   const pingingPhones = phones.filter(phone => phone.isPongDue);
@@ -68,5 +81,6 @@ export const refreshPhones = async (context: Context, phones: Phone[]): Promise<
       sendFrame<PushServerFrame>(phone.socket, { ...content, deliveryId });
     }
   }
+  await storeContacts(context, phones);
   pingingPhones.forEach(({ socket }) => sendFrame<PushServerFrame>(socket, { type: 'pong' }));
 };

@@ -70,9 +70,14 @@ export const createPushEndpoint = (context: ServerContext): SocketEndpoint => {
         identity: null,
         sentDeliveries: new Map(),
         isPongDue: false,
+        hasNewContact: true,
       };
       phones.add(phone);
       socket.once('close', () => phones.delete(phone));
+      socket.on('pong', () => {
+        phone.hasNewContact = true;
+        refresher.add([phone]);
+      });
       socket.on('message', data => receiveFrame(phone, decodeMessage(data)));
       refresher.add([phone]);
     },

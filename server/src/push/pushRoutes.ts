@@ -1,5 +1,5 @@
 import { deleteSessionDevice } from '../accounts';
-import { computeHash, generateSecret, runTransaction, type Context } from '../core';
+import { computeHash, generateSecret, getTimestamp, runTransaction, type Context } from '../core';
 import type { RouteHandlers } from '../http';
 import { upsertDevice } from './deviceQueries';
 import { queueTestPush } from './queuePushes';
@@ -14,6 +14,7 @@ export const createPushHandlers = (context: Context) =>
           platform: body.platform,
           credentialHash: credential && computeHash(credential),
           apnsToken: body.platform === 'ios' ? body.token : null,
+          lastSeenAt: getTimestamp(tx.clock),
         });
         tx.publish({ kind: 'credentialsRevoked', userId: session.user.id });
         return { credential, deliverable: body.platform === 'android' || tx.isApnsEnabled };

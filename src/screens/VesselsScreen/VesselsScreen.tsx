@@ -81,7 +81,7 @@ export const VesselsScreen = ({ navigation }: ScreenProps<'Vessels'>) => {
                 <Notice
                   tone="warning"
                   message="An emergency on these vessels would wake nobody."
-                  detail="Each needs an assigned colleague who is signed in on a phone, with emergency notifications on."
+                  detail="Each needs an assigned colleague with emergency notifications on, whose phone is signed in and within reach."
                 />
               )}
             </>

@@ -46,6 +46,18 @@ test('keeps the note that is being typed when a colleague acknowledges first', a
   expect(screen.getByText('Tug ordered')).toBeOnTheScreen();
 });
 
+test("hides its dialog when another alert's notification is tapped", async () => {
+  const { alert, fleet, notifier } = await openEmergency();
+  await pressControl('Acknowledge');
+
+  await runAction(() => {
+    const { id, vesselId } = fleet.raiseAlert(alert.vesselId, { text: 'Flooding' });
+    notifier.emitTap({ kind: 'alert', alertId: id, vesselId });
+  });
+
+  expect(screen.queryByText('Acknowledge this alert', { includeHiddenElements: true })).toBeNull();
+});
+
 test('asks before a typed note is lost', async () => {
   await openEmergency();
   await pressControl('Acknowledge');

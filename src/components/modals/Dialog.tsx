@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-export const Dialog = ({
+/** A dialog above the whole app. */
+export const AppDialog = ({
   title,
   message,
   icon: Icon,
@@ -73,6 +75,9 @@ export const Dialog = ({
     </KeyboardAvoidingView>
   </Modal>
 );
+
+/** A screen's dialog. It hides while a tapped notification puts another screen in view. */
+export const Dialog = (props: DialogProps) => useIsFocused() && <AppDialog {...props} />;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },

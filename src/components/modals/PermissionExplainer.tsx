@@ -1,5 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { Dialog } from './Dialog';
+import { AppDialog } from './Dialog';
 
 interface PermissionExplainerProps {
   onContinue: () => void;
@@ -7,7 +7,7 @@ interface PermissionExplainerProps {
 }
 
 export const PermissionExplainer = ({ onContinue, onPostpone }: PermissionExplainerProps) => (
-  <Dialog
+  <AppDialog
     icon={BellRing}
     title="Let Headland wake you"
     message="Notifications reach you when a ship raises an emergency, leaves its route, falls silent or writes to you, even while the app is closed. Your phone will ask you to allow them."

@@ -94,6 +94,9 @@ export const AlertActions = ({ alert }: AlertActionsProps) => {
           onConfirm={form.submit}
           onCancel={() => setDialogRoute(null)}
         >
+          <AppText variant="label" color="inverse" align="center" numberOfLines={2}>
+            {alert.vesselName}: {alert.text}
+          </AppText>
           <TextField
             control={form.control}
             name="note"

@@ -470,8 +470,7 @@ paths:
           in: query
           required: false
           schema:
-            type: string
-            description: ISO 8601 time with a UTC offset
+            $ref: "#/components/schemas/0"
         - name: format
           in: query
           required: false
@@ -1514,6 +1513,32 @@ components:
           schema:
             $ref: "#/components/schemas/Error"
   schemas:
+    "0":
+      type: string
+      description: ISO 8601 time with a UTC offset
+    "1":
+      type: object
+      properties:
+        name:
+          anyOf:
+            - type: string
+            - type: "null"
+          default: ""
+        crossTrackLimitM:
+          anyOf:
+            - type: number
+              minimum: 0
+              maximum: 1000000
+            - type: "null"
+          default: null
+        waypoints:
+          type: array
+          items:
+            $ref: "#/components/schemas/Waypoint"
+          minItems: 1
+          maxItems: 2000
+      required:
+        - waypoints
     Error:
       type: object
       properties:
@@ -2220,8 +2245,7 @@ components:
               default: null
             eta:
               anyOf:
-                - type: string
-                  description: ISO 8601 time with a UTC offset
+                - $ref: "#/components/schemas/0"
                 - type: "null"
               default: null
             active:
@@ -2229,28 +2253,7 @@ components:
               default: true
             route:
               anyOf:
-                - type: object
-                  properties:
-                    name:
-                      anyOf:
-                        - type: string
-                        - type: "null"
-                      default: ""
-                    crossTrackLimitM:
-                      anyOf:
-                        - type: number
-                          minimum: 0
-                          maximum: 1000000
-                        - type: "null"
-                      default: null
-                    waypoints:
-                      type: array
-                      items:
-                        $ref: "#/components/schemas/Waypoint"
-                      minItems: 1
-                      maxItems: 2000
-                  required:
-                    - waypoints
+                - $ref: "#/components/schemas/1"
                 - type: "null"
               default: null
           required:
@@ -2261,8 +2264,7 @@ components:
             kind:
               const: chart
             at:
-              type: string
-              description: ISO 8601 time with a UTC offset
+              $ref: "#/components/schemas/0"
             objects:
               type: array
               items:
@@ -2280,11 +2282,19 @@ components:
                       - type: "null"
                     default: ""
                   geometry:
-                    $ref: "#/components/schemas/ChartGeometry"
+                    type: object
+                    properties:
+                      type:
+                        type: string
+                      coordinates:
+                        type: array
+                        items: {}
+                    required:
+                      - type
+                      - coordinates
                 required:
                   - kind
                   - geometry
-              maxItems: 5000
           required:
             - kind
             - at
@@ -2300,11 +2310,8 @@ components:
                 - type: "null"
               default: null
             type:
-              enum:
-                - emergency
-                - crossTrack
-                - bam
               type: string
+              description: emergency, crossTrack, bam
             code:
               anyOf:
                 - anyOf:
@@ -2317,16 +2324,16 @@ components:
               default: ""
             raisedAt:
               anyOf:
-                - type: string
-                  description: ISO 8601 time with a UTC offset
+                - anyOf:
+                    - $ref: "#/components/schemas/0"
+                    - anyOf:
+                        - type: string
+                        - type: number
                 - type: "null"
               default: null
             severity:
-              enum:
-                - alarm
-                - warning
-                - caution
               type: string
+              description: alarm, warning, caution
               default: alarm
             lat:
               anyOf:
@@ -2356,11 +2363,8 @@ components:
                 - type: "null"
               default: null
             type:
-              enum:
-                - emergency
-                - crossTrack
-                - bam
               type: string
+              description: emergency, crossTrack, bam
             code:
               anyOf:
                 - anyOf:
@@ -2373,8 +2377,11 @@ components:
               default: ""
             at:
               anyOf:
-                - type: string
-                  description: ISO 8601 time with a UTC offset
+                - anyOf:
+                    - $ref: "#/components/schemas/0"
+                    - anyOf:
+                        - type: string
+                        - type: number
                 - type: "null"
               default: null
           required:
@@ -2389,8 +2396,7 @@ components:
               format: uuid
             sentAt:
               anyOf:
-                - type: string
-                  description: ISO 8601 time with a UTC offset
+                - $ref: "#/components/schemas/0"
                 - type: "null"
               default: null
             body:

@@ -57,6 +57,42 @@ test('accepts an alert whatever its fields other than type hold', () => {
   );
 });
 
+test("reads an alert's type and severity in any letter case", () => {
+  expect(parseRecord({ ...alert, type: 'CROSSTRACK', severity: 'Warning' })).toMatchObject({
+    type: 'crossTrack',
+    severity: 'warning',
+  });
+});
+
+test("truncates a ship's overlong message", () => {
+  const message = { kind: 'chat', id: crypto.randomUUID(), body: '🔥'.repeat(501) };
+
+  expect(parseRecord(message).body).toBe('🔥'.repeat(500));
+});
+
+test('reads an empty ETA and a route without waypoints as none', () => {
+  const voyage = { kind: 'voyage', at, destination: 'Busan', eta: '', route: { waypoints: [] } };
+
+  expect(parseRecord(voyage)).toMatchObject({ destination: 'Busan', eta: null, route: null });
+});
+
+test('splits a multi-part chart geometry into single objects', () => {
+  const geometry = {
+    type: 'MultiPoint',
+    coordinates: [
+      [1, 2],
+      [3, 4],
+    ],
+  };
+
+  const { objects } = parseRecord({ kind: 'chart', at, objects: [{ kind: 'mark', geometry }] });
+
+  expect(objects.map(object => object.geometry)).toEqual([
+    { type: 'Point', coordinates: [1, 2] },
+    { type: 'Point', coordinates: [3, 4] },
+  ]);
+});
+
 test('rejects a batch of over 1,000 records', () => {
   const batch = { type: 'batch', seq: 1, records: Array(1001).fill(position) };
 

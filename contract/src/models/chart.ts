@@ -19,6 +19,17 @@ export const ChartGeometrySchema = v.variant('type', [
 ]);
 export type ChartGeometry = v.InferOutput<typeof ChartGeometrySchema>;
 
+/** Reads a GeoJSON geometry as a list of single ones, splitting a MultiPoint and its like. */
+export const ChartGeometryPartsSchema = v.pipe(
+  v.object({ type: v.string(), coordinates: v.array(v.unknown()) }),
+  v.transform(({ type, coordinates }): unknown =>
+    type.startsWith('Multi')
+      ? coordinates.map(part => ({ type: type.slice('Multi'.length), coordinates: part }))
+      : [{ type, coordinates }],
+  ),
+  v.array(ChartGeometrySchema),
+);
+
 /** A user chart object as the unit sends it. */
 export const ChartShapeSchema = v.object({
   kind: v.picklist(['line', 'area', 'mark']),

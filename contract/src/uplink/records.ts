@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import {
   AisTargetSchema,
   AlertSeveritySchema,
+  ChartGeometryPartsSchema,
   ChartShapeSchema,
   ChatBodySchema,
   PositionSchema,
@@ -22,11 +23,52 @@ import {
 const createLenientSchema = <Schema extends v.GenericSchema>(schema: Schema) =>
   v.optional(v.fallback(v.nullable(schema), null), null);
 
+/** Accepts the options of `schema` in any letter case. */
+const createCaseInsensitiveSchema = <Option extends string>(
+  schema: v.PicklistSchema<readonly Option[], undefined>,
+) =>
+  v.pipe(
+    v.string(),
+    v.description(schema.options.join(', ')),
+    v.transform(
+      text => schema.options.find(option => option.toLowerCase() === text.toLowerCase()) ?? text,
+    ),
+    schema,
+  );
+
+/**
+ * The ship's time of an alert or a clear. An unreadable one stays as text, since it still
+ * identifies a resend. One without a non-zero digit comes from no running clock, and reads as null.
+ */
+const ShipTimeSchema = createLenientSchema(
+  v.union([
+    TimestampInputSchema,
+    v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.regex(/[1-9]/)),
+  ]),
+);
+
+/** Reads a value that matches `emptySchema`, or a missing one, as null. */
+const createEmptiableSchema = <Schema extends v.GenericSchema>(
+  schema: Schema,
+  emptySchema: v.GenericSchema,
+) =>
+  v.nullish(
+    v.lazy(input =>
+      v.is(emptySchema, input)
+        ? v.pipe(
+            emptySchema,
+            v.transform(() => null),
+          )
+        : schema,
+    ),
+    null,
+  );
+
 const OptionalNameSchema = v.nullish(createTruncatedTextSchema(LIMITS.nameLength), null);
 
 const AlertIdentitySchema = v.object({
   id: createLenientSchema(UuidSchema),
-  type: UnitAlertTypeSchema,
+  type: createCaseInsensitiveSchema(UnitAlertTypeSchema),
   code: createLenientSchema(
     v.pipe(
       v.union([v.string(), v.number()]),
@@ -60,22 +102,31 @@ export const VoyageRecordSchema = v.object({
   kind: v.literal('voyage'),
   at: TimestampInputSchema,
   destination: OptionalNameSchema,
-  eta: v.nullish(TimestampInputSchema, null),
+  eta: createEmptiableSchema(TimestampInputSchema, v.literal('')),
   active: v.optional(v.boolean(), true),
-  route: v.nullish(RoutePlanSchema, null),
+  route: createEmptiableSchema(RoutePlanSchema, v.object({ waypoints: v.strictTuple([]) })),
 });
 
 export const ChartRecordSchema = v.object({
   kind: v.literal('chart'),
   at: TimestampInputSchema,
-  objects: v.pipe(v.array(ChartShapeSchema), v.maxLength(LIMITS.chartObjects)),
+  objects: v.pipe(
+    v.array(v.object({ ...ChartShapeSchema.entries, geometry: ChartGeometryPartsSchema })),
+    v.transform(objects =>
+      objects.flatMap(object => object.geometry.map(geometry => ({ ...object, geometry }))),
+    ),
+    v.maxLength(LIMITS.chartObjects),
+  ),
 });
 
 export const AlertRecordSchema = v.object({
   kind: v.literal('alert'),
   ...AlertIdentitySchema.entries,
-  raisedAt: createLenientSchema(TimestampInputSchema),
-  severity: v.optional(v.fallback(AlertSeveritySchema, 'alarm'), 'alarm'),
+  raisedAt: ShipTimeSchema,
+  severity: v.optional(
+    v.fallback(createCaseInsensitiveSchema(AlertSeveritySchema), 'alarm'),
+    'alarm',
+  ),
   lat: createLenientSchema(LatitudeSchema),
   lon: createLenientSchema(LongitudeSchema),
 });
@@ -83,14 +134,14 @@ export const AlertRecordSchema = v.object({
 export const AlertClearedRecordSchema = v.object({
   kind: v.literal('alertCleared'),
   ...AlertIdentitySchema.entries,
-  at: createLenientSchema(TimestampInputSchema),
+  at: ShipTimeSchema,
 });
 
 export const ChatRecordSchema = v.object({
   kind: v.literal('chat'),
   id: UuidSchema,
   sentAt: createLenientSchema(TimestampInputSchema),
-  body: ChatBodySchema,
+  body: v.pipe(createTruncatedTextSchema(LIMITS.chatBodyLength), ChatBodySchema),
 });
 
 /** `id` is the id of the shore message that the unit has stored. */

@@ -133,3 +133,11 @@ test('apps on every server get each change once, in order', async () => {
     expect(live.listFrames('alert.new')).toHaveLength(1);
   }
 });
+
+test('a resent clear without an id or a readable time spares a later alert', async () => {
+  const clear = buildClear({ id: undefined, at: '01/06/2030 11:30' });
+
+  expect(await listAfterPosting(buildAlert(), clear, buildAlert(), clear)).toEqual(
+    expect.arrayContaining(['open', 'cleared'].map(status => expect.objectContaining({ status }))),
+  );
+});

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@headland/contract';
+import { formatTimestamp, parseTimestamp } from '@headland/contract';
 
 export interface Clock {
   /** Returns the time in epoch milliseconds. */
@@ -12,6 +12,8 @@ export const getTimestamp = (clock: Clock, offsetMs = 0): string =>
 
 export const getUtcDate = (clock: Clock): string => getTimestamp(clock).slice(0, 10);
 
-/** Returns a unit's own time, or `receivedAt` when that time is missing or in the future. */
+/** Returns a unit's own time, or `receivedAt` when it is missing, unreadable or in the future. */
 export const clampToReceipt = (unitTime: string | null, receivedAt: string): string =>
-  unitTime !== null && unitTime < receivedAt ? unitTime : receivedAt;
+  unitTime !== null && parseTimestamp(unitTime) !== null && unitTime < receivedAt
+    ? unitTime
+    : receivedAt;

@@ -89,9 +89,7 @@ test('10. Chat unavailable', async ({ organisation, user, phone }) => {
   await phone.openShipDetail('Skua');
 
   await expect(phone.getButton('Chat')).toBeDisabled();
-  await expect(
-    phone.getText('Chat is unavailable: this vessel has no chat-capable unit.'),
-  ).toBeVisible();
+  await expect(phone.getText('This vessel has no chat-capable unit.')).toBeVisible();
 });
 
 test('11. Offline', async ({ user, ship, phone, expectedConsoleErrors }) => {

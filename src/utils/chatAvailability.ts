@@ -1,4 +1,4 @@
-export const NO_CHAT_UNIT_REASON = 'Chat is unavailable: this vessel has no chat-capable unit.';
+export const NO_CHAT_UNIT_REASON = 'This vessel has no chat-capable unit.';
 
 interface ChatConditions {
   chatCapable: boolean;

@@ -1,5 +1,6 @@
 import { AlertStatusSchema, type AlertType } from '@headland/contract';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles';
 import { STATUS_LABELS } from '../../utils/alertLabels';
 import type { AlertFilter } from '../../utils/alertList';
 import { FilterChips, type Choice } from '../common';
@@ -40,5 +41,5 @@ export const AlertFilters = ({ filter, onChange }: AlertFiltersProps) => (
 );
 
 const styles = StyleSheet.create({
-  filters: { gap: 6 },
+  filters: { gap: spacing.xs },
 });

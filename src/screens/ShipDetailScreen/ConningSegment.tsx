@@ -37,6 +37,7 @@ export const ConningSegment = ({ vessel }: ConningSegmentProps) => {
       <Section title="Vessel">
         <ReadoutCard
           readouts={{
+            Name: vessel.name,
             Destination: vessel.voyage?.destination || UNKNOWN_VALUE,
             ETA: formatEta(vessel.voyage, nowMs, preferences.timeMode),
             IMO: vessel.imo,

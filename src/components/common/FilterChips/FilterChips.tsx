@@ -43,7 +43,7 @@ export const FilterChips = <Value,>({
 );
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, minWidth: 136 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs, minWidth: 136 },
   chip: {
     flexGrow: 1,
     alignItems: 'center',

@@ -67,6 +67,8 @@ const buildConfig = (
   },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
+    // Vite's scan misses the imports of the map's worker, and would reload the page for them.
+    include: ['d3-geo', 'topojson-client'],
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: { '.js': 'jsx' } },
   },
 });

@@ -84,3 +84,38 @@ test('renders only the row of the vessel that moved', async () => {
   const renderedRows = listRowProps().filter(props => !propsBefore.includes(props));
   expect(renderedRows.map(props => props.vessel.name)).toEqual(['Fulmar']);
 });
+
+test('counts a vessel as soon as its position becomes suspect', async () => {
+  const vessels = buildFleet();
+  const { fleet } = await openList({ vessels });
+
+  await runAction(() => fleet.reportPosition(vessels[1].id, { suspect: true }));
+
+  expect(screen.getByText('Needs attention (1)')).toBeOnTheScreen();
+});
+
+describe('behind another tab', () => {
+  test('renders no row for a position update or a clock tick', async () => {
+    const vessels = buildFleet();
+    const { fleet } = await openList({ vessels });
+    await openTab('Settings');
+    const propsBefore = listRowProps();
+
+    await runAction(() => fleet.reportPosition(vessels[1].id, { lat: 10 }));
+    await advanceTime(10_000);
+
+    expect(listRowProps().filter(props => propsBefore.includes(props))).toHaveLength(2);
+  });
+
+  test('catches up on return', async () => {
+    const vessels = buildFleet();
+    const { fleet } = await openList({ vessels });
+    await openTab('Settings');
+    await runAction(() => fleet.reportPosition(vessels[1].id, { suspect: true }));
+
+    await openTab('Ship List');
+
+    expect(screen.getByText('Position suspect')).toBeOnTheScreen();
+    expect(screen.getByText('Needs attention (1)')).toBeOnTheScreen();
+  });
+});

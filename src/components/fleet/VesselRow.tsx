@@ -1,4 +1,5 @@
-import type { Preferences, Vessel } from '@headland/contract';
+import type { Preferences, TimeMode, Vessel } from '@headland/contract';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '../../styles';
 import type { AlertFlags } from '../../utils/alertFlags';
@@ -7,7 +8,12 @@ import {
   listAttentionReasons,
   type AttentionReason,
 } from '../../utils/attention';
-import { formatLaggingFixAge, formatLastDataAge, getFreshness } from '../../utils/freshness';
+import {
+  formatLaggingFixAge,
+  formatLastDataAge,
+  getFreshness,
+  type Freshness,
+} from '../../utils/freshness';
 import { formatDateTime } from '../../utils/time';
 import { formatCount } from '../../utils/units';
 import { AppText, Badge, Touchable, type BadgeFill } from '../common';
@@ -23,6 +29,34 @@ const REASON_FILLS: Record<AttentionReason, BadgeFill> = {
   highWind: 'caution',
   highWaves: 'caution',
 };
+
+interface RowTitleProps {
+  name: string;
+  freshness: Freshness | null;
+}
+
+// Each clock tick renders every row, and rarely changes what these two lines show.
+const RowTitle = memo(({ name, freshness }: RowTitleProps) => (
+  <View style={layout.row}>
+    <AppText variant="subheading" style={layout.fill}>
+      {name}
+    </AppText>
+    {freshness && <FreshnessBadge freshness={freshness} />}
+  </View>
+));
+
+interface RowTimesProps {
+  lastReceivedAt: string | null;
+  age: string;
+  timeMode: TimeMode;
+}
+
+const RowTimes = memo(({ lastReceivedAt, age, timeMode }: RowTimesProps) => (
+  <View style={[layout.wrappingRow, styles.times]}>
+    {lastReceivedAt && <AppText color="muted">{formatDateTime(lastReceivedAt, timeMode)}</AppText>}
+    <AppText variant="label">{age}</AppText>
+  </View>
+));
 
 interface VesselRowProps {
   vessel: Vessel;
@@ -47,18 +81,15 @@ export const VesselRow = ({
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={layout.row}>
-        <AppText variant="subheading" style={layout.fill}>
-          {name}
-        </AppText>
-        {lastReceivedAt && <FreshnessBadge freshness={getFreshness(lastReceivedAt, nowMs)} />}
-      </View>
-      <View style={[layout.wrappingRow, styles.times]}>
-        {lastReceivedAt && (
-          <AppText color="muted">{formatDateTime(lastReceivedAt, timeMode)}</AppText>
-        )}
-        <AppText variant="label">{formatLastDataAge(lastReceivedAt, nowMs)}</AppText>
-      </View>
+      <RowTitle
+        name={name}
+        freshness={lastReceivedAt ? getFreshness(lastReceivedAt, nowMs) : null}
+      />
+      <RowTimes
+        lastReceivedAt={lastReceivedAt}
+        age={formatLastDataAge(lastReceivedAt, nowMs)}
+        timeMode={timeMode}
+      />
       {fixAge && <AppText color="muted">Last fix {fixAge}</AppText>}
       {reasons.length + unreadCount > 0 && (
         <View style={[layout.wrappingRow, styles.badges]}>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { VesselRow } from '../../components/fleet/VesselRow';
 import { usePreferences } from '../../hooks/useAccount';
-import { useAlertFlags, useVessel } from '../../hooks/useFleet';
-import { useNow } from '../../hooks/useNow';
+import { useAlertFlags } from '../../hooks/useFleet';
+import { useFocusedNow, useFocusedStore } from '../../hooks/useFocusedStore';
+import { useStores } from '../../hooks/useStores';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import type { ScreenNavigation } from '../../navigation/routes';
 
@@ -14,11 +15,11 @@ interface ShipListItemProps {
 /** Subscribes to one vessel, so that a position update renders only its row. */
 export const ShipListItem = memo(({ vesselId }: ShipListItemProps) => {
   const navigation = useNavigation<ScreenNavigation>();
-  const vessel = useVessel(vesselId);
+  const vessel = useFocusedStore(useStores().fleet, state => state.vesselsById.get(vesselId));
   const flags = useAlertFlags(vesselId);
   const unreadCount = useUnreadCount(vesselId);
   const preferences = usePreferences();
-  const nowMs = useNow();
+  const nowMs = useFocusedNow();
   return (
     vessel && (
       <VesselRow

@@ -16,6 +16,7 @@ import { RefreshButton } from '../shared/RefreshButton';
 import { ShipListItem } from './ShipListItem';
 import { useAttentionIds, useFreshCount } from './useFleetSummary';
 
+const getVesselKey = (vesselId: string) => vesselId;
 const renderVessel = (vesselId: string) => <ShipListItem vesselId={vesselId} />;
 
 export const ShipListScreen = () => {
@@ -52,7 +53,7 @@ export const ShipListScreen = () => {
       <CardList
         testID="ship-list"
         items={listedIds}
-        keyExtractor={id => id}
+        keyExtractor={getVesselKey}
         renderRow={renderVessel}
         onRefresh={refresh}
         refreshing={isRefreshing}

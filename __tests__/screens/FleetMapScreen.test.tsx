@@ -10,6 +10,7 @@ import {
   advanceTime,
   enterText,
   launchApp,
+  openTab,
   pressControl,
   renderSignedInApp,
   runAction,
@@ -43,6 +44,17 @@ describe('markers', () => {
     const { fleet } = await renderSignedInApp({ vessels: [vessel] });
 
     await runAction(() => fleet.raiseAlert(vessel.id));
+
+    expect(listIcons('Kittiwake')).toEqual(['ringEmergency', 'vesselFresh']);
+  });
+
+  test('get the ring of an emergency that arrived behind another tab', async () => {
+    const vessel = buildVessel();
+    const { fleet } = await renderSignedInApp({ vessels: [vessel] });
+    await openTab('Settings');
+    await runAction(() => fleet.raiseAlert(vessel.id));
+
+    await openTab('Fleet Map');
 
     expect(listIcons('Kittiwake')).toEqual(['ringEmergency', 'vesselFresh']);
   });

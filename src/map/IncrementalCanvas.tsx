@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useRef } from 'react';
+import { memo, useEffect, useReducer, useRef } from 'react';
 import { useMapCanvas, type MapCanvasProps } from './mapCanvas';
 
 const MAX_NEW_MARKERS_PER_FRAME = 24;
@@ -7,7 +7,7 @@ const MAX_NEW_MARKERS_PER_FRAME = 24;
  * Spreads the markers that `scene` adds over several frames, highest priority first, so that a
  * camera move into a crowd does not block input. Markers that are already drawn update at once.
  */
-export const IncrementalCanvas = ({ scene, ...canvasProps }: MapCanvasProps) => {
+export const IncrementalCanvas = memo(({ scene, ...canvasProps }: MapCanvasProps) => {
   const MapCanvas = useMapCanvas();
   const drawnIdsRef = useRef(new Set<string>());
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
@@ -32,4 +32,4 @@ export const IncrementalCanvas = ({ scene, ...canvasProps }: MapCanvasProps) => 
   });
 
   return <MapCanvas scene={{ ...scene, markers, labels }} {...canvasProps} />;
-};
+});

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@headland/contract';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { IncrementalCanvas } from './IncrementalCanvas';
 import { useMapCanvas } from './mapCanvas';
@@ -12,6 +12,7 @@ import { buildScene } from './viewport/buildScene';
 import type { MapPress } from './viewport/findPressedPoint';
 
 interface SceneMapProps {
+  /** Memoize it: each new array builds the scene again. */
   layers: readonly MapLayer[];
   focus: MapFocus | null;
   /** The heights that controls cover. The camera and the base map's attribution keep clear. */
@@ -40,19 +41,27 @@ export const SceneMap = ({
   const [layout, setLayout] = useState<LayoutRectangle>();
   const { width, height } = layout ?? windowSize;
   const insets = useMemo(() => ({ top: topInset, bottom: bottomInset }), [topInset, bottomInset]);
-  const frame = { width, height, insets };
+  const frame = useMemo(() => ({ width, height, insets }), [width, height, insets]);
 
   const { camera, moveCamera, releaseFocus } = useMapCamera(focus, frame, minZoom);
   const [reportedCamera, setReportedCamera] = useState<MapCamera>();
-  const viewport = { ...frame, camera: reportedCamera ?? camera };
-  const { membersByClusterId, ...scene } = buildScene(layers, viewport);
+  const currentCamera = reportedCamera ?? camera;
+  const viewport = useMemo(() => ({ ...frame, camera: currentCamera }), [frame, currentCamera]);
+
+  // The scene is built and drawn in an interruptible render, after the event that changed it.
+  const deferredLayers = useDeferredValue(layers);
+  const deferredViewport = useDeferredValue(viewport);
+  const scene = useMemo(
+    () => buildScene(deferredLayers, deferredViewport),
+    [deferredLayers, deferredViewport],
+  );
 
   const handleGestureStart = useStableCallback(releaseFocus);
   const handleMapPress = useStableCallback((point: Coordinates) =>
     onMapPress?.({ point, zoom: viewport.camera.zoom }),
   );
   const handleMarkerPress = useStableCallback((markerId: string) => {
-    const members = membersByClusterId.get(markerId);
+    const members = scene.membersByClusterId.get(markerId);
     if (members) {
       releaseFocus();
       moveCamera({ points: members, maxZoom: MAX_ZOOM });

@@ -1,3 +1,4 @@
+export * from './Graticule';
 export * from './icons/markerArt';
 export * from './icons/markerParts';
 export * from './layers/aisLayer';
@@ -12,4 +13,5 @@ export type * from './scene';
 export * from './SceneMap';
 export type { MapFocus } from './useMapCamera';
 export * from './viewport/findPressedPoint';
+export { computeScreenDistance } from './viewport/projection';
 export * from './viewport/listPointsOutOfView';

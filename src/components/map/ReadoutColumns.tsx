@@ -8,6 +8,8 @@ interface ReadoutColumnsProps {
 }
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+/** Larger text would leave little of the map above the panel. */
+const MAX_FONT_SCALE = 1.4;
 const MAX_UNWRAPPED_LENGTH = 12;
 
 export const ReadoutColumns = ({ readouts }: ReadoutColumnsProps) => {
@@ -20,10 +22,12 @@ export const ReadoutColumns = ({ readouts }: ReadoutColumnsProps) => {
           accessible
           style={[styles.column, value.length > MAX_UNWRAPPED_LENGTH && styles.longColumn]}
         >
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {label}
           </AppText>
-          <AppText variant="label">{value}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {value}
+          </AppText>
         </View>
       ))}
     </View>

@@ -89,7 +89,7 @@ export const buildFleetLayer = (
   return { markers };
 };
 
-/** Builds the vessel that a map is about. The screen names it, so its marker does not. */
+/** Builds the vessel that a map is about. */
 export const buildOwnVesselLayer = (
   vessel: Vessel,
   { emergency, nowMs, isPressable }: VesselMarkerOptions & Pick<SceneMarker, 'isPressable'>,
@@ -101,7 +101,7 @@ export const buildOwnVesselLayer = (
       ...buildVesselMarker(vessel, position, { emergency, nowMs }),
       priority: MARKER_PRIORITY.ownVessel,
       crowding: 'keep',
-      label: position.suspect ? 'Position suspect' : undefined,
+      label: position.suspect ? 'Position suspect' : name,
       isPressable,
     });
   }

@@ -1,4 +1,5 @@
 import { unwrapLongitudes, wrap180, wrap360, type Coordinates } from '@headland/contract';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { toLatitude, toOrdinate } from './projection';
 
 /** A rectangle on the Mercator plane. Both spans are in degrees of longitude. */
@@ -46,11 +47,7 @@ export const computePointsExtent = (points: readonly Coordinates[]): Extent => {
   );
 };
 
-const pathExtents = new WeakMap<readonly Coordinates[], Extent>();
-
 /** Gets the extent of a line or outline. It is computed once for each array. */
-export const getPathExtent = (points: readonly Coordinates[]): Extent => {
-  const extent = pathExtents.get(points) ?? measureUnwrappedPoints(unwrapLongitudes(points));
-  pathExtents.set(points, extent);
-  return extent;
-};
+export const getPathExtent = memoizeByIdentity((points: readonly Coordinates[]) =>
+  measureUnwrappedPoints(unwrapLongitudes(points)),
+);

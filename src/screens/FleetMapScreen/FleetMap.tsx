@@ -29,6 +29,7 @@ export const FleetMap = ({ view, activeRoute, topInset, bottomInset }: FleetMapP
   const { fleetLayer, selectedVessel } = useFleetLayer(view.selectedVesselId);
   const { markers } = fleetLayer;
   const routeLayer = useMemo((): MapLayer => (route ? buildRouteLayer(route) : {}), [route]);
+  const layers = useMemo(() => [routeLayer, fleetLayer], [routeLayer, fleetLayer]);
 
   const buildFocus = (): MapFocus | null => {
     if (target.kind === 'fleet') {
@@ -62,7 +63,7 @@ export const FleetMap = ({ view, activeRoute, topInset, bottomInset }: FleetMapP
 
   return (
     <SceneMap
-      layers={[routeLayer, fleetLayer]}
+      layers={layers}
       focus={buildFocus()}
       topInset={topInset}
       bottomInset={bottomInset}

@@ -1,18 +1,32 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useNow } from '../../hooks/useNow';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useMemo, useState } from 'react';
+import { useFocusedNow, useFocusedStore } from '../../hooks/useFocusedStore';
 import { useStores } from '../../hooks/useStores';
 import { buildFleetLayer } from '../../map';
 
-/** Returns the fleet's markers. Position updates render nothing while another screen is in view. */
+/**
+ * Follows the fleet in transitions. A store hook renders synchronously, so each position update
+ * would discard the transition that is opening a vessel's card.
+ */
+const useVesselsInTransition = () => {
+  const { fleet } = useStores();
+  const [vesselsById, setVesselsById] = useState(fleet.getState().vesselsById);
+  useFocusEffect(
+    useCallback(() => {
+      const updateVessels = () =>
+        startTransition(() => setVesselsById(fleet.getState().vesselsById));
+      updateVessels();
+      return fleet.subscribe(updateVessels);
+    }, [fleet]),
+  );
+  return vesselsById;
+};
+
+/** Returns the fleet's markers. Changes render nothing while another screen is in view. */
 export const useFleetLayer = (selectedVesselId: string | null) => {
-  const { fleet, alerts } = useStores();
-  const isFocused = useIsFocused();
-  const liveVessels = useStore(fleet, state => (isFocused ? state.vesselsById : null));
-  const vesselsById = liveVessels ?? fleet.getState().vesselsById;
-  const flagsByVessel = useStore(alerts, state => state.flagsByVessel);
-  const nowMs = useNow();
+  const vesselsById = useVesselsInTransition();
+  const flagsByVessel = useFocusedStore(useStores().alerts, state => state.flagsByVessel);
+  const nowMs = useFocusedNow();
   const fleetLayer = useMemo(
     () => buildFleetLayer(vesselsById.values(), flagsByVessel, selectedVesselId, nowMs),
     [vesselsById, flagsByVessel, selectedVesselId, nowMs],

@@ -19,15 +19,16 @@ export const useFleetView = () => {
   const actions = useMemo(() => {
     const requestTarget = (nextTarget: FleetTarget) => {
       Keyboard.dismiss();
-      setTarget(nextTarget);
-      setRequestId(id => id + 1);
+      // A transition renders the card in slices, between which the map stays responsive.
+      startTransition(() => {
+        setTarget(nextTarget);
+        setRequestId(id => id + 1);
+      });
     };
     return {
       showFleet: () => requestTarget({ kind: 'fleet' }),
       showRegion: (camera: MapCamera) => requestTarget({ kind: 'region', camera }),
-      // A transition renders the card in slices, between which the map stays responsive.
-      selectVessel: (vesselId: string) =>
-        startTransition(() => requestTarget({ kind: 'vessel', vesselId })),
+      selectVessel: (vesselId: string) => requestTarget({ kind: 'vessel', vesselId }),
       deselectVessel: () => requestTarget({ kind: 'free' }),
     };
   }, []);

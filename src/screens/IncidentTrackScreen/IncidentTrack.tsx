@@ -30,12 +30,20 @@ export const IncidentTrack = ({ alert }: IncidentTrackProps) => {
   const [selectedFix, setSelectedFix] = useState<Position | null>(null);
   const [requestId, setRequestId] = useState(0);
   const trackLayer = useMemo(() => buildTrackLayer(track ?? []), [track]);
+  const alertLabel = `Raised ${formatTime(alert.raisedAt, preferences.timeMode)}`;
+  const layers = useMemo(
+    () => [
+      trackLayer,
+      buildAlertLayer(alert, alertLabel),
+      selectedFix ? buildSelectedFixLayer(selectedFix) : {},
+    ],
+    [trackLayer, alert, alertLabel, selectedFix],
+  );
   if (!track) {
     return <PendingState subject="the track" error={error} onRetry={retry} />;
   }
 
   const alertPosition = getAlertPosition(alert);
-  const alertLabel = `Raised ${formatTime(alert.raisedAt, preferences.timeMode)}`;
   const focus = {
     requestId,
     points: alertPosition ? [alertPosition, ...track] : track,
@@ -47,11 +55,7 @@ export const IncidentTrack = ({ alert }: IncidentTrackProps) => {
     <View style={layout.fill}>
       <View style={layout.fill}>
         <SceneMap
-          layers={[
-            trackLayer,
-            alertPosition ? buildAlertLayer(alertPosition, alertLabel) : {},
-            selectedFix ? buildSelectedFixLayer(selectedFix) : {},
-          ]}
+          layers={layers}
           focus={focus}
           topInset={spacing.xs + sizes.disc}
           onMapPress={press => setSelectedFix(findPressedPoint(track, press))}

@@ -1,4 +1,10 @@
-import type { Vessel } from '@headland/contract';
+import {
+  computeDestination,
+  computeDistanceM,
+  type Coordinates,
+  type Position,
+  type Vessel,
+} from '@headland/contract';
 import { useMemo } from 'react';
 import { useAlertFlags } from '../../../hooks/useFleet';
 import { useNow } from '../../../hooks/useNow';
@@ -28,6 +34,18 @@ interface TrackMapProps {
 
 const FIT_MAX_ZOOM = 11;
 const CONTROL_ROW_HEIGHT = spacing.xs + sizes.disc;
+const LOOK_AHEAD_RATIO = 0.3;
+
+/** Appends a point on the vessel's course, so that a fit to the track shows the water ahead too. */
+const appendPointAhead = (track: Position[]): Coordinates[] => {
+  const firstFix = track[0];
+  const lastFix = track.at(-1);
+  if (!firstFix || !lastFix || lastFix.cogDeg === null || lastFix.suspect) {
+    return track;
+  }
+  const distanceM = LOOK_AHEAD_RATIO * computeDistanceM(firstFix, lastFix);
+  return [...track, computeDestination(lastFix, lastFix.cogDeg, distanceM)];
+};
 
 export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
   const { position } = vessel;
@@ -46,17 +64,28 @@ export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
     () => (position ? buildAisLayer(targets, position, selection.mmsi) : {}),
     [targets, position, selection.mmsi],
   );
-  const layers = [
-    visibility.route ? routeLayer : {},
-    visibility.chart ? chartLayer : {},
-    visibility.track ? trackLayer : {},
-    visibility.ais ? aisLayer : {},
-    selection.fix ? buildSelectedFixLayer(selection.fix) : {},
-    buildOwnVesselLayer(vessel, { emergency, nowMs, isPressable: true }),
-  ];
+  const vesselLayer = useMemo(
+    () => buildOwnVesselLayer(vessel, { emergency, nowMs, isPressable: true }),
+    [vessel, emergency, nowMs],
+  );
+  const layers = useMemo(
+    () => [
+      visibility.route ? routeLayer : {},
+      visibility.chart ? chartLayer : {},
+      visibility.track ? trackLayer : {},
+      visibility.ais ? aisLayer : {},
+      selection.fix ? buildSelectedFixLayer(selection.fix) : {},
+      vesselLayer,
+    ],
+    [visibility, routeLayer, chartLayer, trackLayer, aisLayer, selection.fix, vesselLayer],
+  );
 
   const fixes = listVesselFixes(vessel);
-  const subjectPoints = { track, vessel: targets, route: routeLayer.lines?.[0]?.points ?? [] };
+  const subjectPoints = {
+    track: appendPointAhead(track),
+    vessel: targets,
+    route: routeLayer.lines?.[0]?.points ?? [],
+  };
   const focus = {
     requestId: view.cameraRequestId,
     points: [...fixes, ...subjectPoints[position ? view.cameraSubject : 'route']],

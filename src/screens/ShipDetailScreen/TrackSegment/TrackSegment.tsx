@@ -1,4 +1,5 @@
 import type { Vessel } from '@headland/contract';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterChips } from '../../../components/common';
 import { FixDetails, MapLegendButton, MapPanel } from '../../../components/map';
@@ -16,7 +17,7 @@ import { VoyageSummary } from './VoyageSummary';
 
 const RANGE_CHOICES = [6, 24, 72].map(hours => ({ value: hours, label: `${hours} h` }));
 
-const VesselTrack = ({ vessel }: { vessel: Vessel }) => {
+const VesselTrack = memo(({ vessel }: { vessel: Vessel }) => {
   const preferences = usePreferences();
   const view = useTrackView();
   const data = useTrackData(vessel, view.hours);
@@ -63,15 +64,16 @@ const VesselTrack = ({ vessel }: { vessel: Vessel }) => {
       <MapPanel>{renderDetails()}</MapPanel>
     </View>
   );
-};
+});
 
 interface TrackSegmentProps {
   vesselId: string;
 }
 
 export const TrackSegment = ({ vesselId }: TrackSegmentProps) => {
-  const vessel = useVessel(vesselId);
-  return vessel && <VesselTrack key={vesselId} vessel={vessel} />;
+  // A new fix rebuilds the track and the distance to go, so its render is interruptible.
+  const vessel = useDeferredValue(useVessel(vesselId));
+  return vessel && <VesselTrack key={vessel.id} vessel={vessel} />;
 };
 
 const styles = StyleSheet.create({

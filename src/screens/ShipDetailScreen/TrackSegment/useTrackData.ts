@@ -1,6 +1,6 @@
 import type { Position, Vessel } from '@headland/contract';
-import { useMemo } from 'react';
-import { useAisTargets, useTrack, useVoyage } from '../../../hooks/useVesselDetails';
+import { useDeferredValue, useMemo } from 'react';
+import { useAisTargets, useTrack, useVoyage, type Loadable } from '../../../hooks/useVesselDetails';
 import { selectCurrentTargets } from '../../../map';
 
 /** The track has one fix a minute, so the latest fix is added to make it end at the vessel. */
@@ -9,11 +9,18 @@ const appendLatestFix = (track: Position[], latestFix: Position | null): Positio
   return lastFix && latestFix && latestFix.at > lastFix.at ? [...track, latestFix] : track;
 };
 
+/** Moves the work on a large reply out of the task that parsed it, into an interruptible render. */
+const useDeferredLoad = <Data>(load: Loadable<Data>): Loadable<Data> => ({
+  ...load,
+  data: useDeferredValue(load.data),
+  isLoaded: useDeferredValue(load.isLoaded),
+});
+
 /** Loads everything that a vessel's map can show. */
 export const useTrackData = ({ id, position }: Vessel, hours: number) => {
-  const trackLoad = useTrack(id, hours);
-  const aisLoad = useAisTargets(id);
-  const voyageLoad = useVoyage(id);
+  const trackLoad = useDeferredLoad(useTrack(id, hours));
+  const aisLoad = useDeferredLoad(useAisTargets(id));
+  const voyageLoad = useDeferredLoad(useVoyage(id));
 
   const track = useMemo(
     () => appendLatestFix(trackLoad.data ?? [], position),

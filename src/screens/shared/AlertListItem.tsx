@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { AlertRow } from '../../components/alerts/AlertRow';
 import { usePreferences } from '../../hooks/useAccount';
 import { useIsAcknowledgementQueued } from '../../hooks/useAlert';
-import { useNow } from '../../hooks/useNow';
+import { useFocusedNow } from '../../hooks/useFocusedStore';
 import type { ScreenNavigation } from '../../navigation/routes';
 
 interface AlertListItemProps {
@@ -15,7 +15,7 @@ export const AlertListItem = memo(({ alert }: AlertListItemProps) => {
   const navigation = useNavigation<ScreenNavigation>();
   const isAcknowledgementQueued = useIsAcknowledgementQueued(alert.id);
   const { timeMode } = usePreferences();
-  const nowMs = useNow();
+  const nowMs = useFocusedNow();
   return (
     <AlertRow
       alert={alert}

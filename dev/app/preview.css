@@ -46,7 +46,7 @@ body {
 }
 
 /* As on a phone, an inactive tab cannot take the focus. */
-#root [aria-hidden='true'] [aria-hidden='false'] {
+#root [aria-hidden='true'] [style*='visibility: visible'] {
   visibility: hidden !important;
 }
 

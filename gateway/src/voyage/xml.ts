@@ -6,6 +6,10 @@ import { getErrorMessage } from '../errors';
 export type XmlElement = Record<string, unknown>;
 
 const MAX_NESTING_DEPTH = 50;
+/** Parsing time follows this count. 2,000 waypoints with every optional attribute stay below it. */
+const MAX_MARKUP_COUNT = 150_000;
+/** One of these characters marks each tag, attribute and entity reference. */
+const MARKUP_CHARACTER = /[<=&]/;
 const MAX_TAG_LENGTH = 65_536;
 const OVERLONG_TAG = new RegExp(`<[^<>]{${MAX_TAG_LENGTH}}`);
 /** The validator's time grows with the square of a run of white space inside a tag. */
@@ -29,11 +33,17 @@ const isElement = (value: unknown): value is XmlElement =>
 /** The parser gives an element without attributes or children as a string. */
 const convertNode = (node: unknown): XmlElement => (isElement(node) ? node : {});
 
+const hasExcessMarkup = (xml: string): boolean =>
+  xml.split(MARKUP_CHARACTER, MAX_MARKUP_COUNT + 2).length - 1 > MAX_MARKUP_COUNT;
+
 /** The parser alone accepts a truncated document, so the syntax is validated first. */
 export const parseXml = (text: string): XmlElement => {
   const xml = text.trim().replace(LONG_WHITE_SPACE, ' ');
   if (OVERLONG_TAG.test(xml)) {
     throw new Error(`An XML tag is longer than ${MAX_TAG_LENGTH} characters`);
+  }
+  if (hasExcessMarkup(xml)) {
+    throw new Error(`The XML has more than ${MAX_MARKUP_COUNT} tags, attributes and entities`);
   }
   try {
     SyntaxValidator.validate(xml);

@@ -1,17 +1,14 @@
 import { createSocket, type RemoteInfo } from 'node:dgram';
 import { once } from 'node:events';
 import { isIPv4, isIPv6 } from 'node:net';
+import { DatagramSplitter } from './datagramSplitter';
 import type { InputContext, SocketAddress } from './input';
-import { NMEA_ENCODING } from './lineSplitter';
 import { runWithReconnect } from './reconnect';
 
 interface UdpAddress extends SocketAddress {
   /** The local address of the interface on which a multicast group is joined. */
   interfaceAddress?: string;
 }
-
-/** IEC 61162-450 starts radar images and other binary transfers with these tokens. */
-const BINARY_TRANSFER_HEADER = /^R[apr]UdP/;
 
 const isMulticastAddress = (host: string): boolean => {
   const firstOctet = Number(host.split('.')[0]);
@@ -20,20 +17,16 @@ const isMulticastAddress = (host: string): boolean => {
     : isIPv6(host) && /^ff..:/i.test(host);
 };
 
-/** A datagram holds whole lines. The last one may lack its line ending. */
-const splitDatagram = (datagram: Buffer): string[] => {
-  const text = datagram.toString(NMEA_ENCODING);
-  return BINARY_TRANSFER_HEADER.test(text) ? [] : text.split(/[\r\n]+/);
-};
-
 const receiveDatagrams = async (
   { host, port, interfaceAddress }: UdpAddress,
   { decoder, signal, onObservations, onConnectionChange }: InputContext,
 ): Promise<void> => {
   const isMulticast = isMulticastAddress(host);
   const socket = createSocket({ type: isIPv6(host) ? 'udp6' : 'udp4', reuseAddr: true });
+  const splitter = new DatagramSplitter();
   socket.on('message', (datagram: Buffer, sender: RemoteInfo) => {
-    void onObservations(decoder.decodeLines(splitDatagram(datagram), `${sender.address}:${port}`));
+    const lines = splitter.splitDatagram(`${sender.address}:${sender.port}`, datagram);
+    void onObservations(decoder.decodeLines(lines, `${sender.address}:${port}`));
   });
   try {
     // Binding to the group keeps out other groups on the same port. Windows does not allow it.

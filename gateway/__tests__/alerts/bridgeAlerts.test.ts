@@ -108,6 +108,47 @@ test('clears a rectified alert for good while its device still lists it', async 
   expect(await decodeKinds(lines)).toEqual(['alert', 'alertCleared']);
 });
 
+test('does not clear an emergency on a list that was begun before it', async () => {
+  const [start, end] = ['FDALC,02,01,05,0', 'FDALC,02,02,05,0'].map(buildSentence);
+  expect(await decodeKinds([start, buildAlf({ priority: 'E' }), end])).toEqual(['alert']);
+});
+
+test('does not raise a cleared alert on a list that was begun before its clear', async () => {
+  const [start, end] = ['FDALC,02,01,05,1,,3001,1,1', 'FDALC,02,02,05,0'].map(buildSentence);
+  const lines = [buildAlf(), start, buildAlf({ state: 'N' }), end];
+  expect(await decodeKinds(lines)).toEqual(['alert', 'alertCleared']);
+});
+
+test('replaces an alert known only from a list once its ALF arrives', async () => {
+  const alf = buildAlf({ priority: 'W' });
+  expect(await decodeLines([LIST_WITH_ALERT, alf, alf])).toMatchObject([
+    { kind: 'alert', text: 'Alert 3001 from FD' },
+    { kind: 'alertCleared' },
+    { kind: 'alert', text: 'Bilge level' },
+  ]);
+});
+
+describe('a rectified emergency', () => {
+  const decodeAlerts = (rectifiedRevision, listedRevision) =>
+    decodeKind('alert', [
+      buildAlf({ priority: 'E', text: 'Fire' }),
+      buildSentence(`FDALF,1,1,0,,B,E,U,,3001,1,${rectifiedRevision},0,Fire`),
+      buildSentence(`FDALC,01,01,00,1,,3001,1,${listedRevision}`),
+    ]);
+
+  test.each([
+    [2, 3],
+    [99, 1],
+  ])('of revision %d is raised again by a list with revision %d', async (rectified, listed) => {
+    const emergency = { type: 'emergency', text: 'Fire' };
+    expect(await decodeAlerts(rectified, listed)).toMatchObject([emergency, emergency]);
+  });
+
+  test.each([2, 1, ''])('of revision 2 stays cleared on a list with revision %p', async listed => {
+    expect(await decodeAlerts(2, listed)).toHaveLength(1);
+  });
+});
+
 test('raises and clears an ALR alarm', async () => {
   const lines = ['V', 'A', 'A', 'V'].map(condition =>
     buildSentence(`FDALR,,007,${condition},V,Smoke`),

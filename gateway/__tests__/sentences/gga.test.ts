@@ -11,6 +11,6 @@ test('reads a fix whose other fields are empty', () => {
   });
 });
 
-test('skips quality 0', () => {
-  expect(decodeData('000010,3530.000,N,07015.000,E,0,00')).toBeNull();
+test('reads quality 0 as no fix', () => {
+  expect(decodeData('000010,3530.000,N,07015.000,E,0,00')).toEqual({ type: 'noFix' });
 });

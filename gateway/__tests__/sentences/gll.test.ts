@@ -15,6 +15,6 @@ test('reads the legacy form without time and status', () => {
   expect(decodeData('3530.000,N,07015.000,W')).toMatchObject({ lat: 35.5, timeOfDayMs: null });
 });
 
-test('skips a void fix', () => {
-  expect(decodeData('3530.000,N,07015.000,W,000010,V')).toBeNull();
+test('reads status V as no fix', () => {
+  expect(decodeData('3530.000,N,07015.000,W,000010,V')).toEqual({ type: 'noFix' });
 });

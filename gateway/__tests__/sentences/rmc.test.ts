@@ -27,10 +27,10 @@ test('keeps a fix whose date is malformed', () => {
   });
 });
 
-test('skips a void fix', () => {
-  expect(decodeData('120000,V,3530,N,07015,E,1,2,140326,,')).toBeNull();
+test('reads status V as no fix', () => {
+  expect(decodeData('120000,V,3530,N,07015,E,1,2,140326,,')).toEqual({ type: 'noFix' });
 });
 
-test('skips a fix whose mode is not valid', () => {
-  expect(decodeData('120000,A,3530,N,07015,E,1,2,140326,,,N')).toBeNull();
+test('reads mode N as no fix', () => {
+  expect(decodeData('120000,A,3530,N,07015,E,1,2,140326,,,N')).toEqual({ type: 'noFix' });
 });

@@ -10,6 +10,8 @@ export interface AisPosition extends Coordinates, Motion {
   headingDeg: number | null;
   /** The UTC second at which the fix was taken. */
   second: number | null;
+  /** False for manual input, dead reckoning or a positioning system that is out of order. */
+  isMeasured: boolean;
 }
 
 export interface AisVoyage {
@@ -26,6 +28,8 @@ export interface AisMessage {
 
 const VOYAGE_TYPE = 5;
 const LONG_RANGE_TYPE = 27;
+/** The codes 61 to 63 replace the second of a position that was not measured. */
+const MIN_UNMEASURED_SECOND = 61;
 const MAX_MMSI = 999_999_999;
 
 /**
@@ -57,6 +61,7 @@ const readPosition = ({ lat, lon, sog, cog, hdg, utc }: AisDecode): AisPosition 
         cogDeg: readAvailable(cog, 360),
         headingDeg: readAvailable(hdg, 360),
         second: readAvailable(utc, 60),
+        isMeasured: utc === undefined || utc < MIN_UNMEASURED_SECOND,
       };
 
 // ggencoder reads these coordinates as unsigned, which loses the south and the west.
@@ -67,6 +72,7 @@ const readLongRangePosition = (decoded: AisDecode): AisPosition => ({
   cogDeg: readAvailable(decoded.cog, 360),
   headingDeg: null,
   second: null,
+  isMeasured: true,
 });
 
 const readVoyage = ({ destination, etaMo, etaDay, etaHr, etaMin }: AisDecode): AisVoyage => {

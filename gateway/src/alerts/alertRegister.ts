@@ -32,6 +32,8 @@ export interface RegisteredAlert extends AlertDefinition {
   raisedAt: string;
   /** False once it is cleared, for as long as its device still lists it as unacknowledged. */
   isActive: boolean;
+  /** The device's revision of a rectified alert. */
+  revision?: number | null;
 }
 
 /** The part of `Map` that the register needs, keyed by alert code. */
@@ -52,6 +54,10 @@ export class AlertRegister {
     private readonly alerts: AlertMap,
     private readonly onRecord: (record: RecordOfKind<'alert' | 'alertCleared'>) => void,
   ) {}
+
+  getAlert(code: string): RegisteredAlert | undefined {
+    return this.alerts.get(code);
+  }
 
   listCodes(listSource: string): string[] {
     return [...this.alerts.values()]
@@ -91,13 +97,17 @@ export class AlertRegister {
   }
 
   /** Clears an alert and keeps its code, so that a list that still names it raises nothing. */
-  rectifyAlert(definition: AlertDefinition, context: AlertContext): void {
+  rectifyAlert(definition: AlertDefinition, revision: number | null, context: AlertContext): void {
     const existing = this.alerts.get(definition.code);
-    if (existing?.isActive === false) {
+    if (existing?.isActive === false && existing.revision === revision) {
       return;
     }
     this.clearAlert(definition.code, context);
-    const raisedAt = formatTimestamp(context.atMs);
-    this.alerts.set(definition.code, { ...definition, recordId: '', raisedAt, isActive: false });
+    const alert = existing ?? {
+      ...definition,
+      recordId: '',
+      raisedAt: formatTimestamp(context.atMs),
+    };
+    this.alerts.set(definition.code, { ...alert, isActive: false, revision });
   }
 }

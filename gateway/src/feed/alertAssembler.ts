@@ -11,6 +11,10 @@ export class AlertAssembler {
   private expiringAlerts = new Set<AlertObservation>();
 
   addAlert(alert: AlertObservation): Observation[] {
+    // A list that was begun before this change would undo it.
+    if (alert.reading.formatter === 'ALF') {
+      this.partialLists.delete(alert.source);
+    }
     const released = this.releaseAlert(alert.source);
     if (alert.reading.descriptionMessageId === null) {
       return [...released, alert];

@@ -79,11 +79,12 @@ export class FeedDecoder {
   }
 
   private identifySource({ talker, tags }: Sentence, origin: string): string {
-    // Often only the first line of a TAG group names the source.
-    if (tags.groupId && tags.source) {
-      this.sourcesByGroupId.set(tags.groupId, tags.source);
+    // Often only the first line of a TAG group names the source. Each device numbers its own groups.
+    const groupKey = tags.groupId && `${origin}/${tags.groupId}`;
+    if (groupKey && tags.source) {
+      this.sourcesByGroupId.set(groupKey, tags.source);
     }
-    const tagSource = tags.groupId ? this.sourcesByGroupId.get(tags.groupId) : tags.source;
+    const tagSource = groupKey ? this.sourcesByGroupId.get(groupKey) : tags.source;
     return tagSource ?? (origin ? `${talker}@${origin}` : talker);
   }
 
@@ -105,11 +106,13 @@ export class FeedDecoder {
   private convertReading(source: string, reading: Reading): Observation[] {
     switch (reading.type) {
       case 'fix': {
-        const { lat, lon, dateMs = null, motion = null, variationDeg = null } = reading;
+        const { lat, lon, isMeasured, dateMs = null, motion = null, variationDeg = null } = reading;
         const atMs = this.calendar.advanceTo(reading);
         const hasDate = dateMs !== null;
-        return [{ type: 'fix', source, atMs, hasDate, lat, lon, motion, variationDeg }];
+        return [{ type: 'fix', source, atMs, hasDate, isMeasured, lat, lon, motion, variationDeg }];
       }
+      case 'noFix':
+        return [{ type: 'noFix', source }];
       case 'time': {
         const atMs = this.calendar.advanceTo(reading);
         return atMs === null ? [] : [{ type: 'time', atMs }];

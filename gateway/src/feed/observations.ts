@@ -1,7 +1,7 @@
 import type { Coordinates } from '@headland/contract';
 import type { AisMessage } from '../ais/aisMessage';
 import type {
-  AlertIdentity,
+  AlertEntry,
   AlertReading,
   CurrentReading,
   MagneticHeadingReading,
@@ -18,8 +18,14 @@ export interface FixObservation extends Coordinates {
   atMs: number | null;
   /** Whether the sentence itself stated the date of `atMs`. */
   hasDate: boolean;
+  isMeasured: boolean;
   motion: Motion | null;
   variationDeg: number | null;
+}
+
+interface NoFixObservation {
+  type: 'noFix';
+  source: string;
 }
 
 interface TimeObservation {
@@ -53,12 +59,13 @@ export interface AlertObservation {
 export interface AlertListObservation {
   type: 'alertList';
   source: string;
-  entries: AlertIdentity[];
+  entries: AlertEntry[];
 }
 
 /** A complete, dated statement of one device, which `source` identifies. */
 export type Observation =
   | FixObservation
+  | NoFixObservation
   | TimeObservation
   | SensorObservation
   | AisObservation

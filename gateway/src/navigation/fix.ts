@@ -8,6 +8,7 @@ export interface Fix extends Coordinates {
   source: string;
   rank: number;
   atMs: number;
+  isMeasured: boolean;
   /** Whether the sentence itself stated the date of `atMs`. */
   hasDate: boolean;
   /** Whether the sentence itself stated `motion`. */

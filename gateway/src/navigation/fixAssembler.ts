@@ -54,6 +54,10 @@ export class FixAssembler {
     }
   }
 
+  discardFix(): void {
+    this.pendingFix = null;
+  }
+
   flushFix(): void {
     const fix = this.pendingFix;
     if (!fix) {

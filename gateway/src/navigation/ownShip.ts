@@ -12,6 +12,7 @@ import type { FixObservation } from '../feed/observations';
 import type { MagneticHeadingReading, Motion, TrueHeadingReading } from '../sentences';
 import { FIX_RANKS, type Fix } from './fix';
 import { FixAssembler } from './fixAssembler';
+import { FixFilter } from './fixFilter';
 import { ReceiverSelector } from './receiverSelector';
 import { roundDecimals, roundDirection, roundSpeed } from './rounding';
 import { Sensor } from './sensor';
@@ -45,11 +46,13 @@ const buildPositionRecord = (fix: Fix): RecordOfKind<'position'> => {
 
 /** Combines the position, motion and heading sources of all inputs into position records. */
 export class OwnShip {
+  private readonly filter = new FixFilter();
   private readonly receivers = new ReceiverSelector();
   private readonly heading = new Sensor<number>(SENSOR_TIMEOUT_MS);
   private readonly motion = new Sensor<Motion>(SENSOR_TIMEOUT_MS);
   private readonly assembler: FixAssembler;
   private latestFix: Fix | null = null;
+  private emittedFix: Fix | null = null;
   private expiringFix: Fix | null = null;
   private latestAisFix: Fix | null = null;
   private variationDeg: number | null = null;
@@ -58,7 +61,10 @@ export class OwnShip {
     private readonly shipClock: ShipClock,
     onRecord: (record: RecordOfKind<'position'>) => void,
   ) {
-    this.assembler = new FixAssembler(fix => onRecord(buildPositionRecord(fix)));
+    this.assembler = new FixAssembler(fix => {
+      this.emittedFix = fix;
+      onRecord(buildPositionRecord(fix));
+    });
   }
 
   getCoordinates(): Coordinates | null {
@@ -77,17 +83,27 @@ export class OwnShip {
 
   addFix(observation: FixObservation): void {
     this.variationDeg = observation.variationDeg ?? this.variationDeg;
-    this.latestAisFix = null;
-    if (observation.atMs === null) {
-      const atMs = findNearestTimeMs(0, SECOND_MS, this.shipClock.getTimeMs());
-      this.offerFix(observation, FIX_RANKS.untimed, atMs);
-    } else {
-      this.offerFix(observation, FIX_RANKS.timed, observation.atMs);
+    const { source, isMeasured } = observation;
+    const rank = observation.atMs === null ? FIX_RANKS.untimed : FIX_RANKS.timed;
+    const atMs = observation.atMs ?? findNearestTimeMs(0, SECOND_MS, this.shipClock.getTimeMs());
+    if (this.filter.acceptPosition(source, atMs, isMeasured)) {
+      this.latestAisFix = null;
+      this.offerFix(observation, rank, atMs);
+    }
+  }
+
+  /** The void sentence of a cycle may follow the sentence with the receiver's estimate. */
+  addNoFix(source: string): void {
+    this.filter.recordNoFix(source);
+    const { pending } = this.assembler;
+    if (pending?.source === source && !pending.isMeasured) {
+      this.assembler.discardFix();
+      this.latestFix = this.emittedFix;
     }
   }
 
   addAisPosition(source: string, position: AisPosition): void {
-    const { lat, lon, second, headingDeg } = position;
+    const { lat, lon, second, headingDeg, isMeasured } = position;
     // A report states only its second. In a recording, nothing else may advance the minute.
     const referenceMs = Math.max(this.shipClock.getTimeMs(), this.latestAisFix?.atMs ?? 0);
     const atMs =
@@ -97,8 +113,10 @@ export class OwnShip {
     if (headingDeg !== null) {
       this.offerHeading(source, HEADING_RANKS.ownAis, headingDeg, atMs);
     }
-    const report = { source, lat, lon, hasDate: false, motion: position };
-    this.latestAisFix = this.offerFix(report, FIX_RANKS.ownAis, atMs);
+    if (isMeasured) {
+      const report = { source, lat, lon, hasDate: false, isMeasured, motion: position };
+      this.latestAisFix = this.offerFix(report, FIX_RANKS.ownAis, atMs);
+    }
   }
 
   addMotion(source: string, motion: Motion): void {
@@ -148,11 +166,11 @@ export class OwnShip {
   }
 
   private offerFix(
-    report: Pick<Fix, 'source' | 'lat' | 'lon' | 'hasDate' | 'motion'>,
+    report: Pick<Fix, 'source' | 'lat' | 'lon' | 'hasDate' | 'isMeasured' | 'motion'>,
     rank: number,
     atMs: number,
   ): Fix {
-    const { source, lat, lon, hasDate } = report;
+    const { source, lat, lon, hasDate, isMeasured } = report;
     const statedMotion = isKnownMotion(report.motion) ? report.motion : null;
     if (report.motion) {
       this.motion.offerSample({ source: `${source}/fix`, rank, atMs, value: statedMotion });
@@ -164,6 +182,7 @@ export class OwnShip {
       lat,
       lon,
       hasDate,
+      isMeasured,
       hasMotion: statedMotion !== null,
       motion: statedMotion ?? this.motion.readValue(atMs),
       headingDeg: this.heading.readValue(atMs),

@@ -60,6 +60,8 @@ export class ShipState {
     switch (observation.type) {
       case 'fix':
         return this.ownShip.addFix(observation);
+      case 'noFix':
+        return this.ownShip.addNoFix(observation.source);
       case 'time':
         return this.clock.offerTime(observation.atMs);
       case 'sensor':

@@ -1,6 +1,6 @@
-import { parseAlertIdentity } from './alertIdentity';
+import { parseAlertEntry } from './alertEntry';
 import { parseInteger } from './fields';
-import type { AlertIdentity, SentenceDecoder } from './readings';
+import type { AlertEntry, SentenceDecoder } from './readings';
 
 const HEADER_FIELD_COUNT = 4;
 const ENTRY_FIELD_COUNT = 4;
@@ -24,9 +24,9 @@ export const decodeAlc: SentenceDecoder = fields => {
   ) {
     return null;
   }
-  const entries: AlertIdentity[] = [];
+  const entries: AlertEntry[] = [];
   for (let index = 0; index < entryCount; index++) {
-    const entry = parseAlertIdentity(fields, HEADER_FIELD_COUNT + index * ENTRY_FIELD_COUNT);
+    const entry = parseAlertEntry(fields, HEADER_FIELD_COUNT + index * ENTRY_FIELD_COUNT);
     if (!entry) {
       return null;
     }

@@ -1,4 +1,4 @@
-import { parseAlertIdentity } from './alertIdentity';
+import { parseAlertEntry } from './alertEntry';
 import { parseInteger, parseTimeOfDayMs, parseTrailingText } from './fields';
 import type { AlertCondition, AlertPriority, SentenceDecoder } from './readings';
 
@@ -29,15 +29,15 @@ export const decodeAlf: SentenceDecoder = fields => {
   if (parseInteger(number) === 2) {
     return { type: 'alertDescription', messageId, text };
   }
-  const identity = parseAlertIdentity(fields, 7);
+  const entry = parseAlertEntry(fields, 7);
   const condition = CONDITIONS.get(state);
-  if (!identity || !condition) {
+  if (!entry || !condition) {
     return null;
   }
   return {
     type: 'alert',
     formatter: 'ALF',
-    ...identity,
+    ...entry,
     timeOfDayMs: parseTimeOfDayMs(time),
     condition,
     priority: PRIORITIES.get(priority) ?? 'alarm',

@@ -15,6 +15,7 @@ export const decodeAlr: SentenceDecoder = fields => {
     mnemonic: 'ALR',
     alertId,
     instance: 0,
+    revision: null,
     timeOfDayMs: parseTimeOfDayMs(time),
     condition: condition === 'A' ? 'active' : 'normal',
     priority: 'alarm',

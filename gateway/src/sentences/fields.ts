@@ -84,6 +84,10 @@ export const parseCoordinates = (
   return { lat: latSide === 'S' ? -lat : lat, lon: lonSide === 'W' ? -lon : lon };
 };
 
+/** The modes E, M and S mark dead reckoning, manual input and a simulator. */
+export const isMeasuredMode = (mode: Field): boolean =>
+  mode !== 'E' && mode !== 'M' && mode !== 'S';
+
 /** Parses `hhmmss.ss` to milliseconds after midnight. Second 60 is a leap second. */
 export const parseTimeOfDayMs = (field: Field = ''): number | null => {
   if (!TIME_OF_DAY.test(field)) {

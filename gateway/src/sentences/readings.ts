@@ -8,12 +8,19 @@ export interface Motion {
 
 export interface FixReading extends Coordinates {
   type: 'fix';
+  /** False for a position from dead reckoning, manual input or a simulator. */
+  isMeasured: boolean;
   timeOfDayMs: number | null;
   /** Midnight UTC of the stated date, before any week rollover correction. */
   dateMs?: number | null;
   motion?: Motion;
   /** Magnetic variation, positive east. */
   variationDeg?: number | null;
+}
+
+/** The receiver states that it has no fix. */
+interface NoFixReading {
+  type: 'noFix';
 }
 
 export interface TimeReading {
@@ -71,10 +78,15 @@ export interface AlertIdentity {
   instance: number;
 }
 
+/** An alert at one revision, which counts its changes from 1 to 99 and then restarts. */
+export interface AlertEntry extends AlertIdentity {
+  revision: number | null;
+}
+
 export type AlertCondition = 'active' | 'rectified' | 'normal';
 export type AlertPriority = 'emergency' | AlertSeverity;
 
-export interface AlertReading extends AlertIdentity {
+export interface AlertReading extends AlertEntry {
   type: 'alert';
   formatter: 'ALF' | 'ALR';
   timeOfDayMs: number | null;
@@ -96,12 +108,13 @@ export interface AlertListPartReading {
   partCount: number;
   partNumber: number;
   messageId: string;
-  entries: AlertIdentity[];
+  entries: AlertEntry[];
 }
 
 /** What one sentence states, before it is dated or combined with others. */
 export type Reading =
   | FixReading
+  | NoFixReading
   | TimeReading
   | MotionReading
   | TrueHeadingReading
@@ -113,5 +126,5 @@ export type Reading =
   | AlertDescriptionReading
   | AlertListPartReading;
 
-/** Decodes the fields after the address. Returns null for a void or malformed sentence. */
+/** Decodes the fields after the address. Returns null if they state nothing usable. */
 export type SentenceDecoder = (fields: readonly string[]) => Reading | null;

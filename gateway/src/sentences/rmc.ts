@@ -1,4 +1,5 @@
 import {
+  isMeasuredMode,
   parseCoordinates,
   parseCorrectionDeg,
   parseDateMs,
@@ -13,10 +14,11 @@ export const decodeRmc: SentenceDecoder = fields => {
   const [time, status, , , , , sog, cog, date = '', variation, variationSide, mode] = fields;
   const coordinates = parseCoordinates(fields, 2);
   if (status !== 'A' || mode === 'N' || !coordinates) {
-    return null;
+    return { type: 'noFix' };
   }
   return {
     type: 'fix',
+    isMeasured: isMeasuredMode(mode),
     lat: coordinates.lat,
     lon: coordinates.lon,
     timeOfDayMs: parseTimeOfDayMs(time),

@@ -2613,7 +2613,6 @@ components:
                 - notChatCapable
                 - notFound
                 - rateLimited
-                - unavailable
               type: string
           required:
             - type

@@ -47,7 +47,6 @@ export const ChatRejectionCodeSchema = v.picklist([
   'notChatCapable',
   'notFound',
   'rateLimited',
-  'unavailable',
 ]);
 export type ChatRejectionCode = v.InferOutput<typeof ChatRejectionCodeSchema>;
 

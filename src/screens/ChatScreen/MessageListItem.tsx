@@ -14,7 +14,6 @@ import type { ThreadItem } from './threadItems';
 
 const FAILURE_REASONS: Record<SendFailure, string> = {
   timeout: 'The server did not confirm it.',
-  unavailable: 'The server could not store it.',
   rateLimited: 'Too many messages. Wait a moment.',
   invalidBody: 'The server refused its text.',
   notChatCapable: 'The vessel has no chat-capable unit.',

@@ -28,20 +28,19 @@ const attemptTransaction = async <Result>(
 ): Promise<Result> => {
   const published: ServerEvent[] = [];
   const publish = (event: ServerEvent) => published.push(event);
-  let isCommitting = false;
+  // Set by the last statement before COMMIT.
+  let notificationId: string | undefined;
   try {
     const result = await db.transaction().execute(async transaction => {
       const value = await work({ db: transaction, clock, isApnsEnabled, publish });
-      await events.notifyPeers(transaction, published);
-      isCommitting = true;
+      notificationId = await events.notifyPeers(transaction, published);
       return value;
     });
     published.forEach(event => events.emit(event));
     return result;
   } catch (error) {
-    // A commit whose answer was lost may have succeeded, and a retry would then publish nothing.
-    if (isCommitting && published.length > 0) {
-      events.emit({ kind: 'eventsMissed' });
+    if (notificationId) {
+      events.handleUnconfirmedCommit(notificationId);
     }
     throw error;
   }

@@ -8,7 +8,7 @@ import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { storeShoreMessage } from '../chat';
 import { runTransaction, TokenBucket, type ServerContext } from '../core';
-import { isOpen } from '../sockets';
+import { closeAsUnavailable, isOpen } from '../sockets';
 import type { LiveClient } from './liveClient';
 import type { Subscriptions } from './subscriptions';
 
@@ -49,14 +49,18 @@ export const createChatSender = (
     );
   };
 
+  /** Closing keeps later messages from overtaking a failed one. The app resends them in order. */
+  const storeOrDisconnect = (frame: ChatSendFrame) =>
+    storeMessage(frame).catch((error: unknown) => {
+      context.logger.warn({ err: error }, 'Storing a chat message failed');
+      closeAsUnavailable(client.socket);
+    });
+
   return (frame: ChatSendFrame): void => {
     if (rate.getDelayMs() > 0) {
       return sendAnswer(frame.clientId, 'rateLimited');
     }
     rate.takeToken();
-    runInOrder(storeMessage, frame).catch((error: unknown) => {
-      context.logger.warn({ err: error }, 'Storing a chat message failed');
-      sendAnswer(frame.clientId, 'unavailable');
-    });
+    void runInOrder(storeOrDisconnect, frame);
   };
 };

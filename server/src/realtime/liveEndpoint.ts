@@ -55,7 +55,8 @@ export const createLiveEndpoint = (context: ServerContext): SocketEndpoint => {
 
   return {
     path: LIVE_PATH,
-    options: { maxPayload: MAX_FRAME_BYTES },
+    // One frame in each turn of the event loop, so that a burst from one app delays no alert.
+    options: { maxPayload: MAX_FRAME_BYTES, allowSynchronousEvents: false },
     heartbeatIntervalMs: HEARTBEAT_INTERVAL_MS,
     acceptUpgrade: () => awaitAuthFrame,
   };

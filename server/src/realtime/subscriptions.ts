@@ -53,6 +53,10 @@ export class Subscriptions {
   /** Resolves once `getWatchers` reflects every revocation announced so far. */
   waitUntilVerified(): Promise<void> {
     this.verifyAgreements();
+    // Without LISTEN, a revocation on another server is not announced here.
+    if (!this.context.events.isListening) {
+      this.verifier.add(this.clients);
+    }
     return this.verifier.flush();
   }
 

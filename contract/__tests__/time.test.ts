@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DateSchema, TimestampInputSchema } from '../src';
+import { DateSchema, parseTimestamp, TimestampInputSchema } from '../src';
 
 test.each([
   '2027-01-08T03:00:00Z',
@@ -40,4 +40,15 @@ test.each([
 test('accepts 29 February only in a leap year', () => {
   expect(v.is(DateSchema, '2028-02-29')).toBe(true);
   expect(v.is(DateSchema, '2027-02-29')).toBe(false);
+});
+
+test.each([2027, 2028])('a normalized time in %i is accepted only on a calendar date', year => {
+  const listNumbers = count =>
+    Array.from({ length: count }, (_, index) => String(index).padStart(2, '0'));
+  const times = listNumbers(14).flatMap(month =>
+    listNumbers(33).map(day => `${year}-${month}-${day}T23:59:59.999Z`),
+  );
+  expect(times.filter(time => v.is(TimestampInputSchema, time))).toEqual(
+    times.filter(time => parseTimestamp(time) !== null),
+  );
 });

@@ -2,7 +2,9 @@ import * as v from 'valibot';
 
 const ISO_TIMESTAMP =
   /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
-const NORMALIZED_TIMESTAMP = /^.{10}T(?!24).{8}\.\d{3}Z$/;
+/** Matches only valid times in the form of `formatTimestamp`, on a day that every year has. */
+const NORMALIZED_TIMESTAMP =
+  /^2\d{3}-(?!02-29|02-3|0[469]-31|11-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);
 
 // Date.parse rolls 30 February over into March instead of rejecting it.
@@ -35,13 +37,16 @@ export const TimestampInputSchema = v.pipe(
   v.string(),
   v.description('ISO 8601 time with a UTC offset'),
   v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    // Most units send this form, which needs neither parsing nor formatting.
+    if (NORMALIZED_TIMESTAMP.test(dataset.value)) {
+      return dataset.value;
+    }
     const epochMs = parseTimestamp(dataset.value);
     if (epochMs === null) {
       addIssue({ message: 'Expected an ISO 8601 time with an offset, as in 2027-01-08T03:00:00Z' });
       return NEVER;
     }
-    // Most units already send the normalized form, and formatting is the slower half.
-    return NORMALIZED_TIMESTAMP.test(dataset.value) ? dataset.value : formatTimestamp(epochMs);
+    return formatTimestamp(epochMs);
   }),
 );
 

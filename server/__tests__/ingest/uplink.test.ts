@@ -166,6 +166,24 @@ test('stops reading from a unit whose queue is full, and loses nothing', async (
   expect(await countFixes(vessel)).toBe(8);
 });
 
+test('validates and stores the batches that wait behind a long queue', async () => {
+  const { vessel } = await bed.addFleet();
+  const uplink = await vessel.openUplink();
+  const unblock = await blockLane('vessel_states', vessel);
+  const history = Array.from({ length: 14 }, (_, hours) =>
+    buildTrack(1000, SECOND_MS, -hours * HOUR_MS),
+  );
+  history[13][7].lat = 91;
+  sendBatches(uplink, [...history, [buildAlert()]]);
+  await uplink.waitForFrame('ack');
+  await unblock();
+  expect(await uplink.waitForFrame('ack', 14)).toMatchObject({
+    seq: 13,
+    discarded: [{ index: 7 }],
+  });
+  expect(await countFixes(vessel)).toBe(13_999);
+});
+
 test('loses nothing from a unit that exceeds its rate, and shows every fix on both servers', async () => {
   const { vessel, user } = await bed.addFleet();
   const watchers = [await user.openLive(), await user.openLive(await bed.addServer())];

@@ -86,7 +86,7 @@ export const createLanes = (contexts: LaneContexts, metrics: Metrics) => {
   });
   const telemetry = createLane(contexts.telemetry, metrics, {
     name: 'telemetry',
-    limits: { maxConcurrentGroups: 3, groupRecordCount: 1000, turnRecordCount: 1000 },
+    limits: { maxConcurrentGroups: 3, groupRecordCount: 3000, turnRecordCount: 1000 },
     // Each statement of an urgent transaction would otherwise wait for a busy event loop.
     waitForTurn: async () => {
       await yieldToEventLoop();

@@ -104,7 +104,7 @@ export class Lane {
       for (const { batch } of slices) {
         batch.uncommittedSliceCount--;
         if (batch.uncommittedSliceCount === 0) {
-          batch.resolve();
+          batch.resolve(batch.discarded);
         }
       }
     } catch (error) {

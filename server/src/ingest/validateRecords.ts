@@ -1,20 +1,25 @@
 import { formatIssues, formatTimestamp, MINUTE_MS, UplinkRecordSchema } from '@headland/contract';
 import * as v from 'valibot';
-import type { Entry, Slice } from './batch';
+import { readKind, readRecords, type Entry, type Slice } from './batch';
 
 const MAX_LEAD_MINUTES = 10;
 /** Validating this many records blocks the event loop for a few milliseconds. */
 const RECORDS_PER_TURN = 500;
 const PARSE_CONFIG = { abortEarly: true };
 
+const SCHEMAS_BY_KIND = new Map<unknown, (typeof UplinkRecordSchema.options)[number]>(
+  UplinkRecordSchema.options.map(schema => [schema.entries.kind.literal, schema]),
+);
+
+/** The variant schema takes as long to find a kind as to validate it, so it only reports bad kinds. */
+const parseRecord = (record: unknown) =>
+  v.safeParse(SCHEMAS_BY_KIND.get(readKind(record)) ?? UplinkRecordSchema, record, PARSE_CONFIG);
+
 const validateSlice = ({ batch, indexes }: Slice, latestTime: string): Entry[] => {
+  const records = readRecords(batch);
   const entries: Entry[] = [];
   for (const index of indexes) {
-    const { success, output, issues } = v.safeParse(
-      UplinkRecordSchema,
-      batch.records[index],
-      PARSE_CONFIG,
-    );
+    const { success, output, issues } = parseRecord(records[index]);
     if (!success) {
       batch.discarded.push({ index, reason: formatIssues(issues) });
     } else if (output.kind !== 'alertCleared' && 'at' in output && output.at > latestTime) {

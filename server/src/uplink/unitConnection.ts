@@ -1,5 +1,7 @@
+import type { Socket } from 'node:net';
 import {
   BatchFrameSchema,
+  type AckFrame,
   type BatchFrame,
   type ChatMessage,
   type DownlinkFrame,
@@ -7,7 +9,7 @@ import {
 import type { WebSocket } from 'ws';
 import { ApiError, parseInput } from '../core';
 import type { IngestPipeline } from '../ingest';
-import { closeAsUnavailable, decodeMessage, isOpen, sendFrame } from '../sockets';
+import { closeAsUnavailable, isOpen, sendFrame } from '../sockets';
 
 /** One unit's socket: batches in, acknowledgements and shore messages out. */
 export class UnitConnection {
@@ -17,12 +19,14 @@ export class UnitConnection {
 
   constructor(
     readonly socket: WebSocket,
+    private readonly transport: Socket,
     readonly vesselId: string,
     readonly unitKeyHash: string,
     private readonly pipeline: IngestPipeline,
   ) {
-    socket.on('message', data => this.receiveFrame(decodeMessage(data)));
+    socket.on('message', (json: Buffer) => this.receiveFrame(json));
     socket.once('close', () => clearTimeout(this.resumeTimer));
+    this.applyBackpressure();
   }
 
   sendMessage(message: ChatMessage): void {
@@ -32,16 +36,16 @@ export class UnitConnection {
     }
   }
 
-  private receiveFrame(text: string): void {
+  private receiveFrame(json: Buffer): void {
     // The unit resends what is not acknowledged, in order, on its next connection.
     if (!isOpen(this.socket) || this.pipeline.isDraining) {
       return;
     }
-    const batch = this.parseBatch(text);
-    if (batch) {
-      this.pipeline.submitBatch(this.vesselId, batch, text.length).then(
+    const frame = this.parseBatch(json.toString());
+    if (frame) {
+      this.pipeline.submitBatch(this.vesselId, { frame, json, byteCount: json.length }).then(
         ack => {
-          sendFrame(this.socket, ack);
+          this.sendAck(ack);
           this.applyBackpressure();
         },
         () => {
@@ -51,6 +55,15 @@ export class UnitConnection {
       );
     }
     this.applyBackpressure();
+  }
+
+  /** The acknowledgements of one commit share a system call and a packet. */
+  private sendAck(ack: AckFrame): void {
+    if (this.transport.writableCorked === 0) {
+      this.transport.cork();
+      process.nextTick(() => this.transport.uncork());
+    }
+    sendFrame(this.socket, ack);
   }
 
   private parseBatch(text: string): BatchFrame | null {

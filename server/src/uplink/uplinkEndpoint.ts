@@ -7,6 +7,9 @@ import { closeAsRefused, closeAsUnavailable, type SocketEndpoint } from '../sock
 import { UnitConnection } from './unitConnection';
 import { authenticateUnit, findUnitKeyHashes } from './unitQueries';
 
+/** A unit needs one. Each further connection can put one more batch into memory. */
+const MAX_CONNECTIONS_PER_VESSEL = 4;
+
 /** Closes the connections whose key was replaced, and sends the others their waiting messages. */
 const refreshConnections = async (db: Database, connections: UnitConnection[]): Promise<void> => {
   const vesselIds = connections.map(connection => connection.vesselId);
@@ -52,9 +55,17 @@ export const createUplinkEndpoint = (
     },
     acceptUpgrade: async unitKey => {
       const vesselId = await authenticateUnit(db, unitKey);
-      return socket => {
-        const connection = new UnitConnection(socket, vesselId, computeHash(unitKey), pipeline);
+      return (socket, transport) => {
+        const connection = new UnitConnection(
+          socket,
+          transport,
+          vesselId,
+          computeHash(unitKey),
+          pipeline,
+        );
         connectionsByVessel.add(vesselId, connection);
+        const oldest = [...connectionsByVessel.get(vesselId)].slice(0, -MAX_CONNECTIONS_PER_VESSEL);
+        oldest.forEach(excessConnection => excessConnection.socket.terminate());
         socket.once('close', () => connectionsByVessel.delete(vesselId, connection));
         refresher.add([connection]);
       };

@@ -14,7 +14,10 @@ export const createUplinkHandlers = (pipeline: IngestPipeline) =>
         const message = 'Too many unacknowledged batches. Send this one again.';
         throw new ApiError('rateLimited', message, SECOND_MS);
       }
-      const ack = await pipeline.submitBatch(unitVesselId, body, bodyByteCount);
+      const ack = await pipeline.submitBatch(unitVesselId, {
+        frame: body,
+        byteCount: bodyByteCount,
+      });
       // Delaying the answer, not the commit, slows the unit without holding back its alerts.
       return delayMs > 0 ? delay(delayMs, ack) : ack;
     },

@@ -3,7 +3,7 @@ export { createFleetHandlers } from './fleetRoutes';
 export { findPositionUpdates, findVesselUpdates } from './liveQueries';
 export { isMember, listFleetVesselIds, selectFleetVesselIds } from './membershipQueries';
 export { claimRecord, updateUrgentReceipt } from './receiptQueries';
-export { listTrackPoints, type TimeRange } from './trackQueries';
+export { listTrackPoints, selectPositions, type TimeRange } from './trackQueries';
 export {
   compareNames,
   getVesselParticulars,

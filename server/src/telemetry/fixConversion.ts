@@ -1,7 +1,18 @@
 import type { Position } from '@headland/contract';
 import type { Fix } from './positionTrust';
 
-export const toFix = (position: Position): Fix => ({ atMs: Date.parse(position.at), ...position });
+// Both conversions run for every live fix, and a literal is several times faster than a spread.
+
+export const toFix = ({ at, lat, lon, sogKn, cogDeg, headingDeg, suspect }: Position): Fix => ({
+  at,
+  atMs: Date.parse(at),
+  lat,
+  lon,
+  sogKn,
+  cogDeg,
+  headingDeg,
+  suspect,
+});
 
 export const toPosition = ({
   at,

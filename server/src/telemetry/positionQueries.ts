@@ -2,7 +2,9 @@ import { MINUTE_MS, type Position } from '@headland/contract';
 import { sql } from 'kysely';
 import { appendToGroup } from '../core';
 import { formatSqlTimestamp, toSqlArray, type Database } from '../db';
+import { selectPositions } from '../fleet';
 import { toFix } from './fixConversion';
+import { toFloat8Array } from './float8Array';
 import type { PlannedFix } from './positionPlanner';
 import type { Fix, UnjudgedFix } from './positionTrust';
 
@@ -68,30 +70,56 @@ export const findNeighbours = async (db: Database, vessels: VesselFixes<Unjudged
   return neighbours;
 };
 
+export const listFixesAfter = async (db: Database, vesselId: string, at: string, limit: number) => {
+  const positions = await selectPositions(db)
+    .where('vesselId', '=', vesselId)
+    .where('reports.at', '>', at)
+    .orderBy('reports.at')
+    .limit(limit)
+    .execute();
+  return positions.map(toFix);
+};
+
+export const invertVerdicts = async (db: Database, vesselId: string, fixes: Fix[]) => {
+  const times = toSqlArray(
+    fixes.map(fix => fix.at),
+    'timestamptz',
+  );
+  await sql`
+    update position_reports set suspect = not suspect
+    where vessel_id = ${vesselId} and at = any(${times})
+  `.execute(db);
+};
+
 /** Needs no conflict clause: the planner has dropped duplicates under the vessels' locks. */
 export const insertFixes = async (db: Database, vessels: VesselFixes<PlannedFix>[]) => {
-  const rows = vessels.flatMap(({ fixes }) => fixes);
+  const rows: PlannedFix[] = [];
+  const vesselIndexes: number[] = [];
+  vessels.forEach(({ fixes }, vesselIndex) => {
+    for (const fix of fixes) {
+      rows.push(fix);
+      vesselIndexes.push(vesselIndex);
+    }
+  });
   if (rows.length === 0) {
     return;
   }
-  const vesselIds = vessels.flatMap(({ vesselId, fixes }) => fixes.map(() => vesselId));
-  const bindColumn = (name: keyof PlannedFix, type: 'timestamptz' | 'float8' | 'boolean') =>
-    toSqlArray(
-      rows.map(row => row[name]),
-      type,
-    );
+  const vesselIds = toSqlArray(
+    vessels.map(vessel => vessel.vesselId),
+    'uuid',
+  );
   await sql`
     insert into position_reports
       (vessel_id, at, lat, lon, sog_kn, cog_deg, heading_deg, suspect, is_track_point)
     select
-      unnest(${toSqlArray(vesselIds, 'uuid')}),
-      unnest(${bindColumn('at', 'timestamptz')}),
-      unnest(${bindColumn('lat', 'float8')}),
-      unnest(${bindColumn('lon', 'float8')}),
-      unnest(${bindColumn('sogKn', 'float8')}),
-      unnest(${bindColumn('cogDeg', 'float8')}),
-      unnest(${bindColumn('headingDeg', 'float8')}),
-      unnest(${bindColumn('suspect', 'boolean')}),
-      unnest(${bindColumn('isTrackPoint', 'boolean')})
+      (${vesselIds})[unnest(${toFloat8Array(vesselIndexes, index => index + 1)})],
+      timestamptz 'epoch' + unnest(${toFloat8Array(rows, row => row.atMs)}) * interval '1 ms',
+      unnest(${toFloat8Array(rows, row => row.lat)}),
+      unnest(${toFloat8Array(rows, row => row.lon)}),
+      unnest(${toFloat8Array(rows, row => row.sogKn)}),
+      unnest(${toFloat8Array(rows, row => row.cogDeg)}),
+      unnest(${toFloat8Array(rows, row => row.headingDeg)}),
+      unnest(${toFloat8Array(rows, row => (row.suspect ? 1 : 0))}) = 1,
+      unnest(${toFloat8Array(rows, row => (row.isTrackPoint ? 1 : 0))}) = 1
   `.execute(db);
 };

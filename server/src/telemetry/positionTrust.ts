@@ -89,6 +89,10 @@ export const judgeNewestFix = (
   return fix.atMs - suspicion.consistentSinceMs < CONSISTENCY_PERIOD_MS ? suspicion : null;
 };
 
+/** Tells whether two consecutive fixes agree with each other although their verdicts differ. */
+export const haveConflictingVerdicts = (earlier: Fix, later: Fix): boolean =>
+  earlier.suspect !== later.suspect && !isJump(earlier, later);
+
 interface Neighbours {
   previous?: Fix;
   next?: Fix;

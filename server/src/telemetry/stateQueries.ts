@@ -1,22 +1,35 @@
-import { formatTimestamp } from '@headland/contract';
+import { formatTimestamp, type Position } from '@headland/contract';
 import { sql } from 'kysely';
-import { matchAnyUuid, type Database } from '../db';
+import { formatSqlTimestamp, matchAnyUuid, type Database } from '../db';
 import { toFix, toPosition } from './fixConversion';
 import type { VesselState } from './vesselWrite';
+
+type StateRow = [
+  vesselId: string,
+  position: Position | null,
+  trustedPosition: Position | null,
+  consistentSince: string | null,
+  chartAt: string | null,
+];
 
 /** Locks in id order, so that two servers with overlapping groups cannot deadlock. */
 export const lockVesselStates = async (
   db: Database,
   vesselIds: string[],
 ): Promise<VesselState[]> => {
-  const rows = await db
-    .selectFrom('vesselStates')
-    .select(['vesselId', 'position', 'trustedPosition', 'consistentSince', 'chartAt'])
-    .where('vesselId', '=', matchAnyUuid(vesselIds))
-    .orderBy('vesselId')
-    .forNoKeyUpdate()
-    .execute();
-  return rows.map(({ vesselId, position, trustedPosition, consistentSince, chartAt }) => {
+  // The driver decodes one JSON value faster than a row for each vessel.
+  const { rows } = await sql<{ states: StateRow[] | null }>`
+    select json_agg(json_build_array(
+      vessel_id, position, trusted_position,
+      ${formatSqlTimestamp('consistentSince')}, ${formatSqlTimestamp('chartAt')}
+    )) as states
+    from (
+      select * from vessel_states where vessel_id = ${matchAnyUuid(vesselIds)}
+      order by vessel_id for no key update
+    ) as locked
+  `.execute(db);
+  const states = rows[0]?.states ?? [];
+  return states.map(([vesselId, position, trustedPosition, consistentSince, chartAt]) => {
     const suspicion =
       trustedPosition && consistentSince
         ? { lastTrusted: toFix(trustedPosition), consistentSinceMs: Date.parse(consistentSince) }

@@ -1,5 +1,6 @@
 import type { RecordOfKind, VesselUpdate } from '@headland/contract';
-import type { PlannedFix, ReceivedFix, TrackHead } from './positionPlanner';
+import type { ReceivedFix, TrackHead } from './positionPlanner';
+import type { Fix } from './positionTrust';
 
 export type TelemetryRecord = RecordOfKind<
   'position' | 'aisTarget' | 'weather' | 'voyage' | 'chart'
@@ -16,7 +17,7 @@ export interface VesselWrite extends VesselState {
   receivedFixes: ReceivedFix[];
   otherRecords: Exclude<TelemetryRecord, { kind: 'position' }>[];
   /** The stored fixes that each became the vessel's newest, oldest first. */
-  newFixes: PlannedFix[];
+  newFixes: Fix[];
   /** What else was stored. */
   changed: VesselUpdate['changed'];
 }

@@ -1,4 +1,4 @@
-import { AIS_TARGET_EXPIRY_MS, type AisTarget } from '@headland/contract';
+import { AIS_TARGET_EXPIRY_MS, type AisTarget, type WeatherSample } from '@headland/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db';
 import type { VesselWrite } from './vesselWrite';
@@ -54,21 +54,49 @@ export const writeAisTargets = async (db: Database, writes: VesselWrite[]): Prom
   await insertAndMark(db, writes, 'aisTargets', insert);
 };
 
+const WEATHER_FIELDS = [
+  'windKn',
+  'windDirDeg',
+  'waveM',
+  'swellM',
+  'currentKn',
+  'currentDirDeg',
+] as const;
+
+/** Sensors may report in records of their own. The first value of each field at a time is kept. */
+const mergeWeatherRecords = ({ vesselId, otherRecords }: VesselWrite) => {
+  const samples = new Map<string, WeatherSample & { vesselId: string }>();
+  for (const record of otherRecords) {
+    if (record.kind === 'weather') {
+      const sample = samples.get(record.at) ?? { ...record, vesselId };
+      WEATHER_FIELDS.forEach(field => (sample[field] ??= record[field]));
+      samples.set(record.at, sample);
+    }
+  }
+  return [...samples.values()];
+};
+
+const joinWeatherFields = (buildExpression: (column: RawBuilder<unknown>) => RawBuilder<unknown>) =>
+  sql.join(WEATHER_FIELDS.map(field => buildExpression(sql.ref(field))));
+
 export const writeWeather = async (db: Database, writes: VesselWrite[]): Promise<void> => {
-  const samples = writes.flatMap(({ vesselId, otherRecords }) =>
-    otherRecords.filter(({ kind }) => kind === 'weather').map(sample => ({ ...sample, vesselId })),
-  );
+  const samples = writes.flatMap(mergeWeatherRecords);
   if (samples.length === 0) {
     return;
   }
+  const columns = joinWeatherFields(column => column);
+  const storedValues = joinWeatherFields(column => sql`sample.${column}`);
+  const mergedValues = joinWeatherFields(
+    column => sql`coalesce(sample.${column}, excluded.${column})`,
+  );
   const insert = sql`
-    insert into weather_samples
-      (vessel_id, at, wind_kn, wind_dir_deg, wave_m, swell_m, current_kn, current_dir_deg)
+    insert into weather_samples as sample (vessel_id, at, ${columns})
     select * from json_to_recordset(${JSON.stringify(samples)}) as source (
       "vesselId" uuid, at timestamptz, "windKn" float8, "windDirDeg" float8,
       "waveM" float8, "swellM" float8, "currentKn" float8, "currentDirDeg" float8
     )
-    on conflict do nothing
+    on conflict (vessel_id, at) do update set (${columns}) = (${mergedValues})
+    where (${storedValues}) is distinct from (${mergedValues})
     returning vessel_id
   `;
   await insertAndMark(db, writes, 'weather', insert);

@@ -40,7 +40,7 @@ const createWrite = (state: VesselState, entries: Entry<TelemetryRecord>[] = [])
 };
 
 const publishWrites = (tx: Transaction, writes: VesselWrite[], receivedAt: string): void => {
-  const updates = writes.flatMap(write => buildPositionUpdates(write, receivedAt));
+  const updates = buildPositionUpdates(writes, receivedAt);
   if (updates.length > 0) {
     tx.publish({
       kind: 'positionsStored',

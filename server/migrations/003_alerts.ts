@@ -25,6 +25,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     );
     create index on alerts (raised_at, id);
     create index on alerts (vessel_id, raised_at, id);
+    create index on alerts (vessel_id, type, raised_at, id);
     create index alerts_active on alerts (status, type, raised_at) where status <> 'cleared';
     create index alerts_active_by_code on alerts (vessel_id, type, code) where status <> 'cleared';
     create index alerts_to_remind on alerts (last_notified_at)

@@ -127,3 +127,17 @@ test.each([
   const alerts = await user.listAlerts({ ...query, ...vessel.params });
   expect(alerts.map(({ code }) => code).sort()).toEqual(expectedCodes);
 });
+
+test("a fleet's pages are complete behind another fleet's newer alerts", async () => {
+  const { orgId, vessel: otherVessel } = await bed.addFleet();
+  const vessels = await Promise.all(Array.from({ length: 4 }, () => bed.addVessel(orgId)));
+  const user = await bed.addUser(orgId, { vessels });
+  const times = [1, 2, 3, 4, 5, 6, 7, 8].map(minutes => getTime(-minutes * MINUTE_MS));
+  for (const [code, raisedAt] of times.entries()) {
+    await vessels[Math.floor(code / 2)].postRecords([buildAlert({ raisedAt, code })]);
+  }
+  await otherVessel.postRecords(Array.from({ length: 40 }, (_, code) => buildAlert({ code })));
+  const firstPage = await user.call('listAlerts', { query: { limit: 2 } });
+  const rest = await user.listAlerts({ cursor: firstPage.next });
+  expect([...firstPage.alerts, ...rest].map(({ raisedAt }) => raisedAt)).toEqual(times);
+});

@@ -23,7 +23,17 @@ const CSV_COLUMNS = [
 
 const renderCsv = ({ vessel, points }: Track): string =>
   stringify(
-    points.map(point => ({ ...point, vessel: vessel.name, imo: vessel.imo })),
+    points.map(point => [
+      point.at,
+      point.lat,
+      point.lon,
+      point.sogKn,
+      point.cogDeg,
+      point.headingDeg,
+      point.suspect,
+      vessel.name,
+      vessel.imo,
+    ]),
     {
       columns: CSV_COLUMNS,
       header: true,

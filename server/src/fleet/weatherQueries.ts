@@ -39,26 +39,30 @@ export const listWeatherSamples = async (
   const query = selectWeather(db, vesselId)
     .where('samples.at', '>', from)
     .where('samples.at', '<=', until);
-  const rows = await query
-    .orderBy('samples.at')
-    .limit(maxCount + 1)
-    .execute();
-  if (rows.length <= maxCount) {
-    return rows.map(row => row.sample);
-  }
-  const untilSeconds = Date.parse(until) / SECOND_MS;
+  const { sampleCount } = await query
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('sampleCount'))
+    .executeTakeFirstOrThrow();
   const intervalSeconds = (Date.parse(until) - Date.parse(from)) / SECOND_MS / maxCount;
   // Literals, because DISTINCT ON and ORDER BY must hold the identical expression.
-  const intervalIndex = sql`floor((${sql.lit(untilSeconds)} - extract(epoch from samples.at)) / ${sql.lit(intervalSeconds)})`;
-  const thinnedRows = await query
+  const intervalIndex = sql`floor(date_part('epoch', ${sql.lit(until)} - samples.at) / ${sql.lit(intervalSeconds)})`;
+  // Only the times are sorted, so that JSON is built for the kept samples alone.
+  const keptTimes = query
+    .clearSelect()
+    .select('samples.at')
     .distinctOn(intervalIndex)
-    .orderBy(intervalIndex, 'desc')
+    .orderBy(intervalIndex)
     .orderBy(sql`samples.at = ${until}`, 'desc')
     .orderBy(sql`wave_m is null`)
     .orderBy('windKn', order => order.desc().nullsLast())
-    .orderBy('samples.at', 'desc')
+    .orderBy('samples.at', 'desc');
+  const thinnedQuery = selectWeather(db, vesselId).where(
+    sql<boolean>`samples.at = any(array${keptTimes})`,
+  );
+  const rows = await (sampleCount > maxCount ? thinnedQuery : query)
+    .orderBy('samples.at')
     .execute();
-  return thinnedRows.map(row => row.sample);
+  return rows.map(row => row.sample);
 };
 
 export const listWeatherTrend = async (db: Database, vesselId: string) => {

@@ -1,8 +1,12 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
 import pLimit from 'p-limit';
 
-/** One of OWASP's equivalent scrypt settings, chosen because it needs only 16 MiB. */
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+/**
+ * One of OWASP's equivalent scrypt settings. It needs just over 32 MiB, which glibc returns to the
+ * system after each hash. Each thread of the pool would keep a smaller block for ever.
+ */
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_MEMORY_BYTES = 64 * 1024 * 1024;
 const SALT_BYTES = 16;
 const KEY_BYTES = 32;
 
@@ -15,8 +19,9 @@ const limitHashing = pLimit(MAX_CONCURRENT_HASHES);
 
 const deriveKey = (password: string, salt: Buffer, cost: ScryptOptions): Promise<Buffer> =>
   new Promise((resolve, reject) => {
+    const options = { ...cost, maxmem: MAX_MEMORY_BYTES };
     // Keyboards differ in how they compose accented and full-width characters.
-    scrypt(password.normalize('NFKC'), salt, KEY_BYTES, cost, (error, key) =>
+    scrypt(password.normalize('NFKC'), salt, KEY_BYTES, options, (error, key) =>
       error ? reject(error) : resolve(key),
     );
   });

@@ -1,6 +1,6 @@
 import { createVesselMatcher } from '../../src/utils/search';
 
-const matches = (query, name) =>
+const matchesQuery = (query, name) =>
   createVesselMatcher(query)({ name, imo: '4001076', mmsi: '299000101' });
 
 test.each([
@@ -15,9 +15,9 @@ test.each([
   ['IMO 400 1076', 'Kittiwake'],
   ['mmsi 299000', 'Kittiwake'],
 ])('"%s" finds %s', (query, name) => {
-  expect(matches(query, name)).toBe(true);
+  expect(matchesQuery(query, name)).toBe(true);
 });
 
 test.each(['fulmar', '.*', '1', 'IMO 299000101'])('"%s" does not find Kittiwake', query => {
-  expect(matches(query, 'Kittiwake')).toBe(false);
+  expect(matchesQuery(query, 'Kittiwake')).toBe(false);
 });

@@ -64,5 +64,3 @@ export const createStandIns = (options: StandInOptions = {}) => {
   const fleet = new FakeFleet(data, socket);
   return { services, ...services, data, socket, fleet, setOffline, setServerReachable };
 };
-
-export type StandIns = ReturnType<typeof createStandIns>;

@@ -26,7 +26,6 @@ export const colors = {
   inverseMuted: 'rgba(255, 255, 255, 0.9)',
 
   error: '#D32F2F',
-  errorDark: '#B71C1C',
   /** An error as text on `primary` or `dialog`. */
   errorInverse: '#FFE8C7',
   errorTint: '#FAE5E5',

@@ -5,17 +5,22 @@ const startWithAlert = async () => {
   const vessel = buildVessel();
   const alert = buildAlert(vessel);
   const phone = await startSession({ vessels: [vessel], alerts: [alert] });
-  const acknowledge = () =>
+  const submitAcknowledgement = () =>
     phone
       .getState('alertQueue')
       .submit({ route: 'acknowledgeAlert', alertId: alert.id, note: 'Calling the master' });
-  return { phone, alert, acknowledge, getActions: () => phone.getState('alertQueue').actions };
+  return {
+    phone,
+    alert,
+    submitAcknowledgement,
+    getActions: () => phone.getState('alertQueue').actions,
+  };
 };
 
 test('replays an offline acknowledgement after a restart', async () => {
-  const { phone, alert, acknowledge, getActions } = await startWithAlert();
+  const { phone, alert, submitAcknowledgement, getActions } = await startWithAlert();
   phone.setOffline(true);
-  await acknowledge();
+  await submitAcknowledgement();
   await phone.restart();
 
   await phone.goOnline();
@@ -25,9 +30,9 @@ test('replays an offline acknowledgement after a restart', async () => {
 });
 
 test('retries after a server error with the same client id', async () => {
-  const { phone, acknowledge } = await startWithAlert();
+  const { phone, submitAcknowledgement } = await startWithAlert();
   const restoreRoute = phone.api.failRoute('acknowledgeAlert', 'internal');
-  await acknowledge();
+  await submitAcknowledgement();
 
   restoreRoute();
   await advanceTime(15_000);
@@ -37,28 +42,28 @@ test('retries after a server error with the same client id', async () => {
 });
 
 test('drops an action whose alert is no longer accessible', async () => {
-  const { phone, acknowledge, getActions } = await startWithAlert();
+  const { phone, submitAcknowledgement, getActions } = await startWithAlert();
   phone.api.failRoute('acknowledgeAlert', 'notFound');
 
-  await acknowledge();
+  await submitAcknowledgement();
 
   expect(getActions()).toEqual([]);
 });
 
 test('sends an acknowledgement although storage is full', async () => {
-  const { phone, alert, acknowledge } = await startWithAlert();
+  const { phone, alert, submitAcknowledgement } = await startWithAlert();
   phone.storage.isFull = true;
 
-  await acknowledge();
+  await submitAcknowledgement();
 
   expect(alert.status).toBe('acknowledged');
 });
 
 test('rejects an acknowledgement that can be neither sent nor stored', async () => {
-  const { phone, acknowledge, getActions } = await startWithAlert();
+  const { phone, submitAcknowledgement, getActions } = await startWithAlert();
   phone.storage.isFull = true;
   phone.setOffline(true);
 
-  await expect(acknowledge()).rejects.toThrow('could not be sent or saved');
+  await expect(submitAcknowledgement()).rejects.toThrow('could not be sent or saved');
   expect(getActions()).toEqual([]);
 });

@@ -79,26 +79,26 @@ const AlertIdentitySchema = v.object({
   text: v.optional(v.fallback(createTruncatedTextSchema(LIMITS.alertTextLength), ''), ''),
 });
 
-export const PositionRecordSchema = v.object({
+const PositionRecordSchema = v.object({
   kind: v.literal('position'),
   ...v.omit(PositionSchema, ['suspect']).entries,
   at: TimestampInputSchema,
 });
 
-export const AisTargetRecordSchema = v.object({
+const AisTargetRecordSchema = v.object({
   kind: v.literal('aisTarget'),
   ...AisTargetSchema.entries,
   at: TimestampInputSchema,
   name: OptionalNameSchema,
 });
 
-export const WeatherRecordSchema = v.object({
+const WeatherRecordSchema = v.object({
   kind: v.literal('weather'),
   ...WeatherSampleSchema.entries,
   at: TimestampInputSchema,
 });
 
-export const VoyageRecordSchema = v.object({
+const VoyageRecordSchema = v.object({
   kind: v.literal('voyage'),
   at: TimestampInputSchema,
   destination: OptionalNameSchema,
@@ -107,7 +107,7 @@ export const VoyageRecordSchema = v.object({
   route: createEmptiableSchema(RoutePlanSchema, v.object({ waypoints: v.strictTuple([]) })),
 });
 
-export const ChartRecordSchema = v.object({
+const ChartRecordSchema = v.object({
   kind: v.literal('chart'),
   at: TimestampInputSchema,
   objects: v.pipe(
@@ -119,7 +119,7 @@ export const ChartRecordSchema = v.object({
   ),
 });
 
-export const AlertRecordSchema = v.object({
+const AlertRecordSchema = v.object({
   kind: v.literal('alert'),
   ...AlertIdentitySchema.entries,
   raisedAt: ShipTimeSchema,
@@ -131,13 +131,13 @@ export const AlertRecordSchema = v.object({
   lon: createLenientSchema(LongitudeSchema),
 });
 
-export const AlertClearedRecordSchema = v.object({
+const AlertClearedRecordSchema = v.object({
   kind: v.literal('alertCleared'),
   ...AlertIdentitySchema.entries,
   at: ShipTimeSchema,
 });
 
-export const ChatRecordSchema = v.object({
+const ChatRecordSchema = v.object({
   kind: v.literal('chat'),
   id: UuidSchema,
   sentAt: createLenientSchema(TimestampInputSchema),
@@ -145,7 +145,7 @@ export const ChatRecordSchema = v.object({
 });
 
 /** `id` is the id of the shore message that the unit has stored. */
-export const ChatDeliveredRecordSchema = v.object({
+const ChatDeliveredRecordSchema = v.object({
   kind: v.literal('chatDelivered'),
   id: UuidSchema,
 });

@@ -35,7 +35,11 @@ export const createAxiosApiClient = (
 ): ApiClient => {
   const http = axios.create({ baseURL: serverUrl, responseType: 'text', validateStatus: null });
 
-  const send = async (name: RouteName, { params, query, body }: RequestParts, token?: string) => {
+  const sendRequest = async (
+    name: RouteName,
+    { params, query, body }: RequestParts,
+    token?: string,
+  ) => {
     const route: RouteDefinition = API_ROUTES[name];
     // On iOS the `timeout` option is an idle timer, so the deadline is an abort signal.
     const controller = new AbortController();
@@ -58,7 +62,7 @@ export const createAxiosApiClient = (
   };
 
   const downloadText = async (name: RouteName, input: object, token?: string) => {
-    const response = await send(name, input, token);
+    const response = await sendRequest(name, input, token);
     if (response.status >= 300) {
       throw createResponseError(response);
     }

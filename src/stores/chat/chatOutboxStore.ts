@@ -59,7 +59,7 @@ export const createChatOutboxStore = (
     const timers = new Map<string, ReturnType<typeof setTimeout>>();
     signal.addEventListener('abort', () => timers.forEach(timer => clearTimeout(timer)));
 
-    const save = (change: Partial<Outbox>) => {
+    const saveOutbox = (change: Partial<Outbox>) => {
       set(change);
       const { unsentMessages, drafts } = get();
       cache.write(OUTBOX_ENTRY, { unsentMessages, drafts });
@@ -72,7 +72,7 @@ export const createChatOutboxStore = (
 
     const setFailure = (clientId: string, failure: SendFailure | null) => {
       stopTimer(clientId);
-      save({
+      saveOutbox({
         unsentMessages: get().unsentMessages.map(message =>
           message.clientId === clientId ? { ...message, failure } : message,
         ),
@@ -83,7 +83,7 @@ export const createChatOutboxStore = (
       const removed = get().unsentMessages.filter(isRemoved);
       if (removed.length > 0) {
         removed.forEach(message => stopTimer(message.clientId));
-        save({ unsentMessages: get().unsentMessages.filter(message => !isRemoved(message)) });
+        saveOutbox({ unsentMessages: get().unsentMessages.filter(message => !isRemoved(message)) });
       }
     };
 
@@ -115,7 +115,7 @@ export const createChatOutboxStore = (
         }
       },
 
-      setDraft: (vesselId, text) => save({ drafts: { ...get().drafts, [vesselId]: text } }),
+      setDraft: (vesselId, text) => saveOutbox({ drafts: { ...get().drafts, [vesselId]: text } }),
 
       sendDraft: vesselId => {
         const { [vesselId]: draft, ...drafts } = get().drafts;
@@ -128,7 +128,7 @@ export const createChatOutboxStore = (
             sentAt: formatTimestamp(clock.getState().readNowMs()),
             failure: null,
           };
-          save({ drafts, unsentMessages: [...get().unsentMessages, message] });
+          saveOutbox({ drafts, unsentMessages: [...get().unsentMessages, message] });
           startAttempt(message);
         }
       },
@@ -154,7 +154,7 @@ export const createChatOutboxStore = (
       retainVessels: vesselIds => {
         removeWhere(message => !vesselIds.has(message.vesselId));
         const drafts = Object.entries(get().drafts).filter(([vesselId]) => vesselIds.has(vesselId));
-        save({ drafts: Object.fromEntries(drafts) });
+        saveOutbox({ drafts: Object.fromEntries(drafts) });
       },
     };
   });

@@ -39,14 +39,14 @@ export const createPushStore = (
       cache.write(PROMPT_ENTRY, promptStage);
     };
 
-    const register = async () => {
+    const registerPhone = async () => {
       const body = await pushTransport.createRegistration();
       const { credential, deliverable } = await api.request('registerPushToken', { body });
       await pushTransport.start(credential);
       set({ registration: deliverable ? 'registered' : 'undeliverable' });
     };
 
-    const deregister = async () => {
+    const deregisterPhone = async () => {
       await pushTransport.stop();
       set({ registration: 'unknown' });
       await api.request('deregisterPushToken', {});
@@ -61,9 +61,9 @@ export const createPushStore = (
         }
         set({ access });
         if (access.isPermitted && get().registration !== 'registered') {
-          await register();
+          await registerPhone();
         } else if (!access.isPermitted && get().registration !== 'deregistered') {
-          await deregister();
+          await deregisterPhone();
         }
       } catch {
         set({ registration: 'failed' });

@@ -48,7 +48,7 @@ export const createRevocationQueue = ({ api, secrets }: Services) => {
     }
   });
 
-  const add = (token: string) => updateTokens(tokens => [...tokens, token]);
+  const addToken = (token: string) => updateTokens(tokens => [...tokens, token]);
 
-  return { add, flush, cancelRetry };
+  return { addToken, flush, cancelRetry };
 };

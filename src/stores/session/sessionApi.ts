@@ -46,9 +46,11 @@ export const createSessionApi = (
     }
   };
 
-  const call = async <Response>(send: () => Promise<Response>): Promise<Response> => {
+  const guardRequest = async <Response>(
+    sendRequest: () => Promise<Response>,
+  ): Promise<Response> => {
     assertActive();
-    const response = await send().catch((error: unknown) => {
+    const response = await sendRequest().catch((error: unknown) => {
       assertActive();
       const endReason = getSessionEndReason(error);
       if (endReason) {
@@ -63,7 +65,7 @@ export const createSessionApi = (
   };
 
   return {
-    request: (name, input) => call(() => client.request(name, input, token)),
-    downloadText: (name, input) => call(() => client.downloadText(name, input, token)),
+    request: (name, input) => guardRequest(() => client.request(name, input, token)),
+    downloadText: (name, input) => guardRequest(() => client.downloadText(name, input, token)),
   };
 };

@@ -34,7 +34,7 @@ export const createSessionStore = (services: Services) =>
     /** Runs every step even if another fails, since each removes something private. */
     const wipePhone = async (token: string | undefined, keepAlertQueues: boolean) => {
       await Promise.allSettled([
-        token && revocations.add(token),
+        token && revocations.addToken(token),
         services.secrets.remove('session'),
         services.pushTransport.stop().finally(() => services.notifier.withdrawAll()),
         wipeUserEntries(services.storage, { keepAlertQueues }),

@@ -54,6 +54,13 @@ test('reconnects to a TCP device', async () => {
   expect(await shore.waitForRecords('position')).toMatchObject([{ lat: 35.5 }]);
 });
 
+test('reads a TCP sentence that has no line ending', async () => {
+  const device = await startTcpDevice();
+  const { shore } = await startGatewayWithPeer({ inputs: [device.source] });
+  (await device.waitForSocket(0)).write(buildAlf({ priority: 'E' }));
+  expect(await shore.waitForRecords('alert')).toMatchObject([{ type: 'emergency' }]);
+});
+
 test('never writes to a TCP device', async () => {
   const device = await startTcpDevice();
   const { shore, gateway } = await startGatewayWithPeer({ inputs: [device.source] });

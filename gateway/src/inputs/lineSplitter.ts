@@ -1,5 +1,6 @@
 /** A sentence has at most 82 characters. TAG blocks and logger prefixes add some more. */
 const MAX_LINE_LENGTH = 16_384;
+const ENDS_WITH_SENTENCE = /[$!][^$!\\]*\*[0-9A-F]{2}$/i;
 
 /** NMEA text is ISO 8859-1, and its checksums cover bytes. */
 export const NMEA_ENCODING = 'latin1';
@@ -23,6 +24,11 @@ export class LineSplitter {
       this.appendSegment(segment);
     });
     return lines;
+  }
+
+  /** Ends the current line early if only its line ending is missing. */
+  takeCompleteLines(): string[] {
+    return ENDS_WITH_SENTENCE.test(this.partialLine) ? [this.takeLine()] : [];
   }
 
   /** Ends the current line and returns it. An overlong line is returned empty. */

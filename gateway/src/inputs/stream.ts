@@ -12,7 +12,9 @@ export const readStream = async (
   const chunks: AsyncIterable<Buffer> = addAbortSignal(signal, stream);
   try {
     for await (const chunk of chunks) {
-      await onObservations(decoder.decodeLines(splitter.splitChunk(chunk), origin));
+      // An alert without a line ending must not wait for the device's next sentence.
+      const lines = [...splitter.splitChunk(chunk), ...splitter.takeCompleteLines()];
+      await onObservations(decoder.decodeLines(lines, origin));
     }
     await onObservations(decoder.decodeLines([splitter.takeLine()], origin));
   } catch (error) {

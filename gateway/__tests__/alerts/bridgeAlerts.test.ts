@@ -128,6 +128,11 @@ test('replaces an alert known only from a list once its ALF arrives', async () =
   ]);
 });
 
+test('does not replace an emergency whose text arrives later', async () => {
+  const lines = ['', 'Fire'].map(text => buildAlf({ priority: 'E', text }));
+  expect(await decodeKinds(lines)).toEqual(['alert']);
+});
+
 describe('a rectified emergency', () => {
   const decodeAlerts = (rectifiedRevision, listedRevision) =>
     decodeKind('alert', [

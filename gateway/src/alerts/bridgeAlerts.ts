@@ -37,10 +37,8 @@ const applyAlert = (
     listSource: reading.formatter === 'ALF' ? source : null,
   };
   // An alert that is known only by its number is replaced once its device describes it.
-  if (
-    definition.text !== fallbackText &&
-    register.getAlert(definition.code)?.text === fallbackText
-  ) {
+  const known = register.getAlert(definition.code);
+  if (known?.type === 'bam' && known.text === fallbackText && definition.text !== fallbackText) {
     register.clearAlert(definition.code, shipContext);
   }
   switch (reading.condition) {

@@ -51,7 +51,7 @@ test.each([
   [
     'swapped coordinates',
     buildCollection([POINT, { type: 'Point', coordinates: [35, 139] }]),
-    'Feature 2: coordinates.1',
+    'Feature 2: 0.coordinates.1',
   ],
   ['another datum', { ...POINT, crs: { properties: { name: 'EPSG:4230' } } }, 'Expected WGS 84'],
   ['other JSON', { waypoints: [] }, 'Expected a GeoJSON object'],

@@ -1,5 +1,5 @@
 import {
-  ChartGeometrySchema,
+  ChartGeometryPartsSchema,
   formatIssues,
   LabelSchema,
   LIMITS,
@@ -58,13 +58,7 @@ const flattenGeometry = (value: unknown, depth: number): ChartGeometry[] => {
       flattenGeometry(part, depth + 1),
     );
   }
-  if (geometry.type.startsWith('Multi')) {
-    const type = geometry.type.slice('Multi'.length);
-    return parseValue(ListSchema, geometry.coordinates).map(coordinates =>
-      parseValue(ChartGeometrySchema, { type, coordinates }),
-    );
-  }
-  return [parseValue(ChartGeometrySchema, geometry)];
+  return parseValue(ChartGeometryPartsSchema, geometry);
 };
 
 const findLabel = (properties: Record<string, unknown>): string => {

@@ -16,8 +16,7 @@ export const runServices = async (
     uplink,
     inputReaders,
     voyageDirectory,
-    snapshots,
-    ship,
+    discardRecovery,
     logger,
   }: Services,
   controller: AbortController,
@@ -42,9 +41,7 @@ export const runServices = async (
   const releaseExpired = async () => {
     await reporter.addObservations(inputReaders.flatMap(reader => reader.releaseExpired()));
     await reporter.releaseExpired();
-    await store.runTransaction(transaction =>
-      snapshots.retryDiscarded(transaction, ship.clock.getTimeMs()),
-    );
+    await discardRecovery.retrySnapshots();
   };
 
   const readInputs = async () => {

@@ -10,12 +10,14 @@ import type { Input } from './inputs/input';
 import { InputReader } from './inputs/inputReader';
 import type { GatewayOptions } from './options';
 import { loadOutbox } from './outbox/outbox';
+import { DiscardRecovery } from './reporting/discardRecovery';
 import { Reporter } from './reporting/reporter';
 import { SeaStateService } from './reporting/seaStateService';
 import type { Store } from './store/store';
 import { loadTable } from './store/table';
 import type { Connect } from './uplink/connection';
 import { Uplink } from './uplink/uplink';
+import { ImportHistory } from './voyage/importHistory';
 import { SnapshotQueue } from './voyage/snapshotQueue';
 import { VoyageDirectory } from './voyage/voyageDirectory';
 import { VoyageService } from './voyage/voyageService';
@@ -59,28 +61,28 @@ export const createServices = async (
   const directory = path.resolve(
     options.voyageDirectory ?? path.join(options.dataDirectory, 'voyage'),
   );
-  await mkdir(directory, { recursive: true });
+  // A network share that is down must not stop the ship's alerts. The scans keep reporting it.
+  await mkdir(directory, { recursive: true }).catch((error: unknown) =>
+    logger.warn(`Cannot create the voyage directory: ${getErrorMessage(error)}`),
+  );
   const voyageDirectory = new VoyageDirectory({
     directory,
     fallbackLimitM: options.crossTrackLimitM ?? DEFAULTS.crossTrackLimitM,
     store,
     voyage,
-    importedFiles: await loadTable(store, 'importedFiles'),
+    importHistory: new ImportHistory(await loadTable(store, 'importedFiles')),
     shipClock,
     logger,
   });
 
+  const discardRecovery = new DiscardRecovery({ store, outbox, snapshots, shipClock, clock });
   const uplink = new Uplink({
     connect,
     store,
     outbox,
     clock,
     logger,
-    onDiscard: async record => {
-      if (record.kind === 'voyage' || record.kind === 'chart') {
-        await store.runTransaction(transaction => snapshots.retainDiscarded(transaction, record));
-      }
-    },
+    onDiscard: record => discardRecovery.handleDiscard(record),
     onChatMessage: message => {
       // An unconfirmed message is sent again on the next connection.
       chat.receiveMessage(message).catch((error: unknown) => logger.error(getErrorMessage(error)));
@@ -95,7 +97,7 @@ export const createServices = async (
     seaState,
     voyage,
     voyageDirectory,
-    snapshots,
+    discardRecovery,
     reporter,
     ship,
     chat,

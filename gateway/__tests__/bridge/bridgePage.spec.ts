@@ -147,6 +147,25 @@ test('sets the destination and ETA, then marks arrival', async ({ page }) => {
   ]);
 });
 
+test('says what the off-route watch lacks until it runs', async ({ page }) => {
+  const { gateway } = await openBridge(page);
+  const notice = getRegion(page, 'Voyage').getByRole('status');
+  await gateway.sendCommand('setDestination', { destination: 'Tema', eta: null });
+  await expect(notice).toContainText('No off-route watch');
+  await gateway.saveFile('plan.rtz', buildRtz());
+  await expect(notice).toContainText('waiting for a position');
+  gateway.writeLines([buildRmc({ lat: 0, lon: 0.5 })]);
+  await expect(notice).toBeHidden();
+});
+
+test('warns that shore refuses positions, with the reason', async ({ page }) => {
+  const { shore, gateway } = await openBridge(page);
+  shore.discardedKind = 'position';
+  gateway.writeLines([buildRmc()]);
+  await expect(page.getByRole('link')).toHaveText('Shore is refusing the ship’s positions');
+  await expect(getRegion(page, 'Shore link').getByRole('alert')).toContainText('Not allowed');
+});
+
 test('does not take a partly typed ETA for none', async ({ page }) => {
   await openBridge(page);
   await clickButton(page, 'Set destination');
@@ -194,6 +213,7 @@ for (const { theme, width } of [
   test(`is accessible by ${theme} at ${width} px`, async ({ page }) => {
     await page.setViewportSize({ width, height: 800 });
     const { shore, gateway } = await openBridge(page);
+    shore.discardedKind = 'position';
     gateway.writeLines([
       buildRmc(),
       ...['E', 'A', 'W', 'C'].map((priority, alertId) => buildAlf({ priority, alertId })),
@@ -202,7 +222,9 @@ for (const { theme, width } of [
     await shore.sendChat('Report status');
     await gateway.saveFile('plan.rtz', buildRtz());
     await gateway.saveFile('notes.txt', 'Notes');
-    await expect(page.getByRole('alert')).toContainText('notes.txt was not loaded');
+    await expect(getRegion(page, 'Voyage').getByRole('alert')).toContainText(
+      'notes.txt was not loaded',
+    );
     if (theme === 'night') {
       await clickButton(page, 'Night');
     }

@@ -9,11 +9,14 @@ import { buildAisSentences, packVoyage } from '../support/aisSentences';
 import { decodeKind } from '../support/decode';
 import { START_MS } from '../support/sentences';
 
-const ROUTE = { plan: { name: 'Outbound' }, turnRadiiM: [] };
+const START = { lat: 59, lon: 10 };
+const END = { lat: 60, lon: 5 };
+const buildRoute = waypoints => ({ plan: { name: 'Outbound', waypoints }, turnRadiiM: [] });
+const ROUTE = buildRoute([START, END]);
 const applyAis = (state, destination) =>
   applyAisVoyage(state, { destination, eta: null }, START_MS);
 const UNDER_WAY = applyRoute(applyAis(INITIAL_VOYAGE, 'BERGEN'), ROUTE);
-const ARRIVED = applyArrival(UNDER_WAY);
+const ARRIVED = applyArrival(UNDER_WAY, END);
 
 test('own AIS reports its destination and ETA once', async () => {
   const lines = buildAisSentences(packVoyage(), 'VDO');
@@ -48,6 +51,15 @@ test.each(['BERGEN', null])(
 
 test('after arrival, a new destination starts a voyage without the old route', () => {
   expect(applyAis(ARRIVED, 'OSLO')).toMatchObject({ active: true, route: null });
+});
+
+test('a route that starts at the port of arrival is kept for the next voyage', () => {
+  expect(applyAis(applyArrival(UNDER_WAY, START), 'OSLO').route).toBe(ROUTE);
+});
+
+test('a round trip is not kept for the next voyage', () => {
+  const roundTrip = applyRoute(UNDER_WAY, buildRoute([START, END, { ...START, lat: 59.001 }]));
+  expect(applyAis(applyArrival(roundTrip, START), 'OSLO').route).toBeNull();
 });
 
 test('after arrival, a new route starts a voyage without the old destination', () => {

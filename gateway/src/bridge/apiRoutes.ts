@@ -51,7 +51,9 @@ export const addApiRoutes = (app: FastifyInstance, services: Services): void => 
   });
   addCommand('markRead', ({ lastIndex }) => chat.markRead(lastIndex));
   addCommand('setDestination', command => updateVoyage(state => applyDestination(state, command)));
-  addCommand('markArrival', () => updateVoyage(applyArrival));
+  addCommand('markArrival', () =>
+    updateVoyage(state => applyArrival(state, ship.ownShip.getCoordinates())),
+  );
   addCommand('reportSeaState', heights =>
     seaState.reportObservation({ ...ship.weather.buildRecord(), ...heights }),
   );

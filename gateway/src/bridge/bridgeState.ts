@@ -7,6 +7,7 @@ import type { Delivery } from '../outbox/outbox';
 import type { SeaState } from '../reporting/seaStateService';
 import type { Motion } from '../sentences';
 import type { Services } from '../services';
+import type { Discard } from '../uplink/discardTracker';
 import type { LinkStatus } from '../uplink/uplink';
 import type { CrossTrack } from '../voyage/legTracker';
 import type { FileRefusal } from '../voyage/voyageDirectory';
@@ -18,7 +19,12 @@ export type BridgeMessage = StoredMessage & { delivery: Delivery };
 /** The answer of `GET /api/state`: everything that the bridge page shows. */
 export interface BridgeState {
   shipTime: string;
-  link: LinkStatus & { lastAckAt: string | null; queuedCount: number; shedCount: number };
+  link: LinkStatus & {
+    lastAckAt: string | null;
+    queuedCount: number;
+    shedCount: number;
+    discards: Discard[];
+  };
   inputs: InputStatus[];
   navigation: Motion & { coordinates: Coordinates | null; headingDeg: number | null };
   weather: WeatherSample;
@@ -26,6 +32,7 @@ export interface BridgeState {
   voyage: Destination & {
     active: boolean;
     route: { name: string; waypointCount: number } | null;
+    isRouteAhead: boolean;
     crossTrack: CrossTrack | null;
     directory: string;
     refusals: FileRefusal[];
@@ -42,7 +49,7 @@ export const buildBridgeState = (services: Services, knownChatRevision?: string)
   const nowMs = ship.clock.getTimeMs();
   const motion = ship.ownShip.getMotion();
   const coordinates = ship.ownShip.getCoordinates();
-  const { destination, eta, active, route } = voyage.getState();
+  const { destination, eta, active, route, isRouteAhead } = voyage.getState();
   const messages = services.chat
     .listMessages()
     .map(message => ({ ...message, delivery: outbox.getDelivery(message.id) }));
@@ -57,6 +64,7 @@ export const buildBridgeState = (services: Services, knownChatRevision?: string)
       lastAckAt: uplink.lastAckAtMs === null ? null : formatTimestamp(uplink.lastAckAtMs),
       queuedCount: outbox.countRecords(),
       shedCount: outbox.countShedRecords(),
+      discards: uplink.discards.listDiscards(),
     },
     inputs: services.inputReaders.map(reader => reader.getStatus()),
     navigation: {
@@ -72,6 +80,7 @@ export const buildBridgeState = (services: Services, knownChatRevision?: string)
       eta,
       active,
       route: route && { name: route.plan.name, waypointCount: route.plan.waypoints.length },
+      isRouteAhead,
       crossTrack: coordinates && voyage.crossTrack,
       directory: voyageDirectory.path,
       refusals: voyageDirectory.listRefusals(),

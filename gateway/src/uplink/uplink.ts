@@ -8,6 +8,7 @@ import { parseEntry, type Outbox, type OutboxEntry } from '../outbox/outbox';
 import type { Store } from '../store/store';
 import { computeNextBatchBytes, MIN_BATCH_BYTES } from './batchSize';
 import { KeyRefusedError, type Connect, type Connection } from './connection';
+import { DiscardTracker } from './discardTracker';
 
 export interface LinkStatus {
   state: 'connecting' | 'connected' | 'disconnected' | 'keyRefused';
@@ -46,6 +47,7 @@ export class Uplink {
   status: LinkStatus = { state: 'connecting', error: null };
   /** By the computer's clock. */
   lastAckAtMs: number | null = null;
+  readonly discards = new DiscardTracker();
   private failureCount = 0;
 
   constructor(private readonly dependencies: UplinkDependencies) {}
@@ -103,6 +105,7 @@ export class Uplink {
     const { discarded } = await connection.sendBatch(batch.map(entry => entry.json));
     this.lastAckAtMs = clock();
     this.failureCount = 0;
+    this.discards.recordAck(batch, discarded);
     for (const { index, reason } of discarded) {
       const entry = batch[index];
       if (entry) {

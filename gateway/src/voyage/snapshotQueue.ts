@@ -6,8 +6,11 @@ import type { Table } from '../store/table';
 /** A record that replaces the previous one of its kind, and is sent only on a change. */
 type SnapshotRecord = RecordOfKind<'voyage' | 'chart'>;
 
-/** How far the ship's time must be behind a discarded record's to count as corrected. */
+/** How far a clock must be behind a discarded record's time to count as corrected. */
 const MIN_CORRECTION_MS = 5 * MINUTE_MS;
+
+export const isDatedAhead = ({ at }: { at: string }, nowMs: number): boolean =>
+  Date.parse(at) - nowMs >= MIN_CORRECTION_MS;
 
 /** Queues voyage and chart records so that the latest reaches shore even if a clock is wrong. */
 export class SnapshotQueue {
@@ -28,7 +31,7 @@ export class SnapshotQueue {
     this.outbox.enqueueRecord(transaction, { ...record, at: formatTimestamp(atMs) });
   }
 
-  /** The server discards a record from the future, as one dated by a fast computer clock is. */
+  /** The server discards a record from the future, as one dated by a fast clock is. */
   retainDiscarded(transaction: Transaction, record: SnapshotRecord): void {
     const timesMs = this.recordTimesMs.edit(transaction);
     if (timesMs.get(record.kind) === Date.parse(record.at)) {
@@ -40,7 +43,7 @@ export class SnapshotQueue {
   /** Queues the discarded records again once `nowMs` shows that they were dated too late. */
   retryDiscarded(transaction: Transaction, nowMs: number): void {
     for (const record of this.discardedRecords.listValues()) {
-      if (Date.parse(record.at) - nowMs >= MIN_CORRECTION_MS) {
+      if (isDatedAhead(record, nowMs)) {
         this.enqueueSnapshot(transaction, { ...record, at: formatTimestamp(nowMs) });
       }
     }

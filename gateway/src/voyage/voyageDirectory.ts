@@ -3,9 +3,9 @@ import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import { getErrorMessage } from '../errors';
 import type { Store, Transaction } from '../store/store';
-import type { Table } from '../store/table';
 import { listFiles, type ListedFile } from './directoryListing';
 import { readVoyageFile } from './fileContent';
+import type { ImportHistory } from './importHistory';
 import { parseRoute } from './rtz';
 import { parseUserChart } from './userChart';
 import type { VoyageService } from './voyageService';
@@ -21,8 +21,7 @@ interface VoyageDirectoryDependencies {
   fallbackLimitM: number;
   store: Store;
   voyage: VoyageService;
-  /** Keeps a restart from importing a file again, which would undo an arrival. */
-  importedFiles: Table<ListedFile>;
+  importHistory: ImportHistory;
   shipClock: Clock;
   logger: Logger;
 }
@@ -36,7 +35,8 @@ const isSystemError = (error: unknown): boolean =>
  * kind is in force. The directory is polled, since a network share sends no change events.
  */
 export class VoyageDirectory {
-  private previousSignatures = new Map<string, string>();
+  /** The files of the last completed scan, by name. */
+  private listing = new Map<string, ListedFile>();
   /** A refusal with a null signature is retried at each scan. */
   private readonly refusals = new Map<string, { signature: string | null; reason: string }>();
 
@@ -52,9 +52,9 @@ export class VoyageDirectory {
 
   /** Imports each new file that has not changed since the previous scan, or at once if `isInitial`. */
   async scanFiles({ isInitial = false } = {}): Promise<void> {
-    const { directory, importedFiles } = this.dependencies;
+    const { directory, store, importHistory } = this.dependencies;
     const files = await listFiles(directory).catch((error: unknown) => {
-      this.refuseFile({ fileName: directory, signature: '' }, error);
+      this.refuseFile(directory, null, error);
       return null;
     });
     if (!files) {
@@ -62,30 +62,32 @@ export class VoyageDirectory {
     }
     for (const file of files) {
       const { fileName, signature } = file;
-      const isSettled = isInitial || this.previousSignatures.get(fileName) === signature;
-      const isKnown = [importedFiles.get(fileName), this.refusals.get(fileName)].some(
-        known => known?.signature === signature,
-      );
+      const isSettled = isInitial || this.listing.get(fileName)?.signature === signature;
+      const isKnown =
+        importHistory.hasFile(file) || this.refusals.get(fileName)?.signature === signature;
       if (isSettled && !isKnown) {
         await this.importFile(file);
       }
     }
-    this.previousSignatures = new Map(files.map(file => [file.fileName, file.signature]));
-    await this.forgetRemovedFiles(new Set(this.previousSignatures.keys()));
+    this.listing = new Map(files.map(file => [file.fileName, file]));
+    await store.runTransaction(transaction =>
+      importHistory.recordListing(transaction, this.listing),
+    );
+    this.removeStaleRefusals();
   }
 
   private async importFile(file: ListedFile): Promise<void> {
-    const { store, importedFiles, logger } = this.dependencies;
+    const { store, importHistory, logger } = this.dependencies;
     try {
       const applyContent = await this.readFile(file.fileName);
       await store.runTransaction(transaction => {
         applyContent(transaction);
-        importedFiles.edit(transaction).set(file.fileName, file);
+        importHistory.addFile(transaction, file);
       });
       this.refusals.delete(file.fileName);
       logger.info(`Imported ${file.fileName}`);
     } catch (error) {
-      this.refuseFile(file, error);
+      this.refuseFile(file.fileName, file.signature, error);
     }
   }
 
@@ -105,7 +107,7 @@ export class VoyageDirectory {
     throw new Error('Expected a route (.rtz, .rtzp) or a user chart (.geojson, .json)');
   }
 
-  private refuseFile({ fileName, signature }: ListedFile, error: unknown): void {
+  private refuseFile(fileName: string, signature: string | null, error: unknown): void {
     const reason = getErrorMessage(error);
     if (this.refusals.get(fileName)?.reason !== reason) {
       this.dependencies.logger.warn(`Refused ${fileName}: ${reason}`);
@@ -113,18 +115,11 @@ export class VoyageDirectory {
     this.refusals.set(fileName, { signature: isSystemError(error) ? null : signature, reason });
   }
 
-  private forgetRemovedFiles(fileNames: Set<string>): Promise<void> {
-    const { store, importedFiles } = this.dependencies;
+  private removeStaleRefusals(): void {
     for (const fileName of this.refusals.keys()) {
-      if (!fileNames.has(fileName)) {
+      if (!this.listing.has(fileName)) {
         this.refusals.delete(fileName);
       }
     }
-    return store.runTransaction(transaction =>
-      importedFiles
-        .listValues()
-        .filter(({ fileName }) => !fileNames.has(fileName))
-        .forEach(({ fileName }) => importedFiles.edit(transaction).delete(fileName)),
-    );
   }
 }

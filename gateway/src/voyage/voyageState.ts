@@ -1,4 +1,10 @@
-import { formatTimestamp, type RecordOfKind } from '@headland/contract';
+import {
+  computeDistanceM,
+  formatTimestamp,
+  METRES_PER_NAUTICAL_MILE,
+  type Coordinates,
+  type RecordOfKind,
+} from '@headland/contract';
 import type { AisVoyage } from '../ais/aisMessage';
 import { resolveEta } from '../ais/eta';
 import type { PlannedRoute } from './rtz';
@@ -11,6 +17,8 @@ export interface Destination {
 export interface VoyageState extends Destination {
   active: boolean;
   route: PlannedRoute | null;
+  /** Whether the route still lay ahead at the last arrival, and so belongs to the next voyage. */
+  isRouteAhead: boolean;
   /** What the own transponder last broadcast. Only a change of it overrides the crew's entry. */
   aisVoyage: AisVoyage | null;
 }
@@ -20,20 +28,25 @@ export const INITIAL_VOYAGE: VoyageState = {
   eta: null,
   active: false,
   route: null,
+  isRouteAhead: false,
   aisVoyage: null,
 };
+
+/** A round trip ends about this near its start, and must not count as lying ahead. */
+const ROUND_TRIP_TOLERANCE_M = METRES_PER_NAUTICAL_MILE;
 
 /** Compares as the store serializes, where an undefined property equals a missing one. */
 const isSameJson = (first: unknown, second: unknown): boolean =>
   JSON.stringify(first) === JSON.stringify(second);
 
-/** After arrival, another destination starts a new voyage, to which the old route does not apply. */
+/** After arrival, another destination starts a new voyage, to which a sailed route does not apply. */
 export const applyDestination = (
   state: VoyageState,
   { destination, eta }: Destination,
 ): VoyageState => {
   const isNewVoyage = !state.active && destination !== state.destination;
-  return { ...state, destination, eta, active: true, route: isNewVoyage ? null : state.route };
+  const route = isNewVoyage && !state.isRouteAhead ? null : state.route;
+  return { ...state, destination, eta, active: true, route };
 };
 
 /** After arrival, a route starts a new voyage, to which the old destination does not apply. */
@@ -44,7 +57,26 @@ export const applyRoute = (state: VoyageState, route: PlannedRoute): VoyageState
   return isSameJson(route, state.route) ? state : { ...state, route };
 };
 
-export const applyArrival = (state: VoyageState): VoyageState => ({ ...state, active: false });
+const isNearerStartThanEnd = (
+  route: PlannedRoute | null,
+  position: Coordinates | null,
+): boolean => {
+  const start = route?.plan.waypoints.at(0);
+  const end = route?.plan.waypoints.at(-1);
+  if (!start || !end || !position) {
+    return false;
+  }
+  return (
+    computeDistanceM(position, start) + ROUND_TRIP_TOLERANCE_M < computeDistanceM(position, end)
+  );
+};
+
+/** The crew may have saved the next voyage's route before marking this arrival. */
+export const applyArrival = (state: VoyageState, position: Coordinates | null): VoyageState => ({
+  ...state,
+  active: false,
+  isRouteAhead: isNearerStartThanEnd(state.route, position),
+});
 
 export const applyAisVoyage = (
   state: VoyageState,

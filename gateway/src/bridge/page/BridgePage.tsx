@@ -26,6 +26,7 @@ export const BridgePage = () => {
       <HeaderBand state={status === 'live' ? state : null} />
       <StatusStrips
         emergencies={emergencies}
+        discards={state?.link.discards ?? []}
         unreadCount={unreadCount}
         isUnreachable={status === 'unreachable'}
       />

@@ -1,4 +1,5 @@
 import { formatDirection, formatSpeed } from '@headland/contract';
+import type { Discard } from '../../uplink/discardTracker';
 
 const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
@@ -7,6 +8,17 @@ const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-GB', {
   minute: '2-digit',
   timeZone: 'UTC',
 });
+
+const KIND_LABELS: Record<Discard['kind'], string> = {
+  position: 'positions',
+  weather: 'weather',
+  voyage: 'voyage',
+  chart: 'user chart',
+};
+
+/** Names what shore refuses, as in `positions and weather`. */
+export const formatDiscardedKinds = (discards: Discard[]): string =>
+  new Intl.ListFormat('en-GB').format(discards.map(({ kind }) => KIND_LABELS[kind]));
 
 export const formatDateTime = (timestamp: string): string =>
   `${DATE_TIME_FORMAT.format(new Date(timestamp))} UTC`;

@@ -5,7 +5,7 @@ import { Badge, type BadgeProps } from '../components/Badge';
 import { Notice } from '../components/Notice';
 import { Readouts } from '../components/Readouts';
 import { Section } from '../components/Section';
-import { formatCount, formatDateTime, formatInteger } from '../format';
+import { formatCount, formatDateTime, formatDiscardedKinds, formatInteger } from '../format';
 
 const INPUT_BADGES: Record<InputStatus['state'], BadgeProps> = {
   receiving: { tone: 'good', label: 'Receiving' },
@@ -29,9 +29,21 @@ const InputRow = ({ input }: { input: InputStatus }) => (
   </li>
 );
 
+const DiscardNotice = ({ discards }: Pick<BridgeState['link'], 'discards'>) => {
+  // A reason starts with the name of the record's field, which means nothing to the crew.
+  const reasons = new Set(discards.map(({ reason }) => reason.replace(/^\w+: /, '')));
+  return (
+    <Notice tone="alarm">
+      Shore is refusing the ship’s {formatDiscardedKinds(discards)}: “{[...reasons].join('; ')}”.
+      Check that the GNSS receiver and this computer have the right UTC time.
+    </Notice>
+  );
+};
+
 export const LinkSection = ({ link, inputs }: Pick<BridgeState, 'link' | 'inputs'>) => (
   <>
-    <Section title="Shore link">
+    <Section title="Shore link" id="link">
+      {link.discards.length > 0 && <DiscardNotice discards={link.discards} />}
       {link.state === 'keyRefused' && (
         <Notice tone="alarm">
           Shore does not accept this gateway’s key. Ask your fleet administrator for a new one.

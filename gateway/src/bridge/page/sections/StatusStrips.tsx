@@ -1,15 +1,22 @@
 import { useEffect } from 'preact/hooks';
+import type { Discard } from '../../../uplink/discardTracker';
 import type { BridgeAlert } from '../../bridgeState';
-import { formatCount } from '../format';
+import { formatCount, formatDiscardedKinds } from '../format';
 
 interface StatusStripsProps {
   emergencies: BridgeAlert[];
+  discards: Discard[];
   unreadCount: number;
   isUnreachable: boolean;
 }
 
 /** What needs an answer. It stays in view while the page scrolls. */
-export const StatusStrips = ({ emergencies, unreadCount, isUnreachable }: StatusStripsProps) => {
+export const StatusStrips = ({
+  emergencies,
+  discards,
+  unreadCount,
+  isUnreachable,
+}: StatusStripsProps) => {
   useEffect(() => {
     document.title = unreadCount > 0 ? `(${unreadCount}) Headland Bridge` : 'Headland Bridge';
   }, [unreadCount]);
@@ -26,6 +33,11 @@ export const StatusStrips = ({ emergencies, unreadCount, isUnreachable }: Status
         <a class="strip alarm" href="#emergency">
           {emergencies.length > 1 ? `${emergencies.length} emergencies` : 'Emergency'} ·{' '}
           {newest.text}
+        </a>
+      )}
+      {discards.length > 0 && (
+        <a class="strip warning" href="#link">
+          Shore is refusing the ship’s {formatDiscardedKinds(discards)}
         </a>
       )}
       {unreadCount > 0 && (

@@ -36,6 +36,29 @@ const buildRouteRows = ({ route, crossTrack }: Voyage): Record<string, string> =
   }),
 });
 
+/** Says why the ship's distance from a route is not being measured. */
+const WatchNotice = ({ voyage }: { voyage: Voyage }) => {
+  const { active, route, isRouteAhead, crossTrack } = voyage;
+  const isWatchExpected = active || isRouteAhead;
+  if (!isWatchExpected || crossTrack) {
+    return null;
+  }
+  if (!active) {
+    return (
+      <Notice tone="warning">
+        The route is kept for the next voyage. Set the destination to start the off-route watch.
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="warning">
+      {route
+        ? 'The off-route watch is waiting for a position.'
+        : 'No off-route watch. Save this voyage’s route in the folder below. If it is already there, remove it and save it again.'}
+    </Notice>
+  );
+};
+
 const saveDestination = (getField: FieldReader): Promise<void> =>
   submitCommand('setDestination', {
     destination: getField('destination'),
@@ -51,6 +74,7 @@ export const VoyageSection = ({ voyage }: { voyage: Voyage }) => (
         </span>
       </Notice>
     ))}
+    <WatchNotice voyage={voyage} />
     <Readouts
       rows={{
         Status: <Badge {...getStatusBadge(voyage)} />,

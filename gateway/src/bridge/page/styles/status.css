@@ -41,6 +41,7 @@ a.strip {
 
 :is(.badge, .strip).warning {
   background: var(--warning);
+  color: var(--ink);
 }
 
 .badge.caution {

@@ -16,8 +16,11 @@ const parseTarget = (databaseUrl: string): NetConnectOpts => {
 
 /** A proxy in front of PostgreSQL. It reads the protocol, so the connections must not use TLS. */
 export class DatabaseProxy extends TcpProxy {
+  private onNextCommit: ((connection: ProxyConnection) => void) | null = null;
+
   constructor(private readonly targetUrl: string) {
     super(() => parseTarget(targetUrl));
+    this.on('request', (chunk, connection) => this.inspectRequest(chunk, connection));
   }
 
   get databaseUrl(): string {
@@ -32,24 +35,21 @@ export class DatabaseProxy extends TcpProxy {
 
   /** Lets the next COMMIT succeed, and closes its connection before the response. */
   dropNextCommitResponse(): void {
-    this.interceptNextCommit(connection => connection.dropNextResponse());
+    this.onNextCommit = connection => connection.dropNextResponse();
   }
 
   /** Closes the connection of the next COMMIT. Resolves with the function that lets it succeed. */
   delayNextCommit(): Promise<() => void> {
     return new Promise(resolve => {
-      this.interceptNextCommit(connection => resolve(connection.delayRequest()));
+      this.onNextCommit = connection => resolve(connection.delayRequest());
     });
   }
 
-  private interceptNextCommit(onCommit: (connection: ProxyConnection) => void): void {
-    const inspectRequest = (chunk: Buffer, connection: ProxyConnection) => {
-      if (chunk.includes(COMMIT_MARKER)) {
-        this.off('request', inspectRequest);
-        onCommit(connection);
-      }
-    };
-    this.on('request', inspectRequest);
+  private inspectRequest(chunk: Buffer, connection: ProxyConnection): void {
+    if (this.onNextCommit && chunk.includes(COMMIT_MARKER)) {
+      this.onNextCommit(connection);
+      this.onNextCommit = null;
+    }
   }
 }
 

@@ -51,9 +51,10 @@ export const SceneMap = ({
   // The scene is built and drawn in an interruptible render, after the event that changed it.
   const deferredLayers = useDeferredValue(layers);
   const deferredViewport = useDeferredValue(viewport);
+  const bottomClearance = useDeferredValue(focus?.bottomClearance);
   const scene = useMemo(
-    () => buildScene(deferredLayers, deferredViewport),
-    [deferredLayers, deferredViewport],
+    () => buildScene(deferredLayers, deferredViewport, bottomClearance),
+    [deferredLayers, deferredViewport, bottomClearance],
   );
 
   const handleGestureStart = useStableCallback(releaseFocus);

@@ -39,7 +39,7 @@ test("names the vessel at the alert's position while it is still there", () => {
 test('shows the vessel apart from the alert once it has sailed on', () => {
   renderMap({ lat: 20, lon: 150 }, buildVesselAt(20, 170));
 
-  expect(listLabels()).toEqual(['Raised here', 'Kittiwake']);
+  expect(listLabels()).toEqual(['Raised here', 'Last fix']);
 });
 
 test("shows the vessel's last fix when the alert has no position", () => {

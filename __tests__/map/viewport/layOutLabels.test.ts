@@ -29,6 +29,14 @@ describe('layOutLabels', () => {
     expect(findLabel([buildMarker('Aurora', 0, 1.03)], 'Aurora').side).toBe('left');
   });
 
+  it('moves a label that the controls at the bottom would cover', () => {
+    const bottomClearance = 370;
+
+    const labels = layOutLabels([buildMarker('Aurora', 0, 0)], buildViewport(), bottomClearance);
+
+    expect(labels).toMatchObject([{ side: 'above' }]);
+  });
+
   it('drops the label of a vessel in the middle of a crowd', () => {
     const markers = [buildMarker('Aurora', 0.4, 0.4), ...buildMarkerGrid(81, 0.1)];
 

@@ -33,7 +33,12 @@ const buildLayers = ({ alert, vessel, nowMs }: AlertLocationMapProps): MapLayer[
   return isVesselApart
     ? [
         buildAlertLayer(alert, 'Raised here'),
-        buildOwnVesselLayer(vessel, { emergency: null, nowMs, isPressable: false }),
+        buildOwnVesselLayer(vessel, {
+          emergency: null,
+          nowMs,
+          label: 'Last fix',
+          isPressable: false,
+        }),
       ]
     : [buildAlertLayer(alert, alert.vesselName)];
 };

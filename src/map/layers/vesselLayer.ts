@@ -19,6 +19,8 @@ interface VesselMarkerOptions {
   isSelected?: boolean;
 }
 
+type OwnVesselOptions = VesselMarkerOptions & Pick<SceneMarker, 'label' | 'isPressable'>;
+
 const getPriority = ({ emergency, isSelected }: VesselMarkerOptions): number => {
   if (emergency) {
     return MARKER_PRIORITY.emergency;
@@ -92,7 +94,7 @@ export const buildFleetLayer = (
 /** Builds the vessel that a map is about. */
 export const buildOwnVesselLayer = (
   vessel: Vessel,
-  { emergency, nowMs, isPressable }: VesselMarkerOptions & Pick<SceneMarker, 'isPressable'>,
+  { emergency, nowMs, label, isPressable }: OwnVesselOptions,
 ): MapLayer => {
   const { name, position, trustedPosition } = vessel;
   const markers: SceneMarker[] = [];
@@ -101,7 +103,7 @@ export const buildOwnVesselLayer = (
       ...buildVesselMarker(vessel, position, { emergency, nowMs }),
       priority: MARKER_PRIORITY.ownVessel,
       crowding: 'keep',
-      label: position.suspect ? 'Position suspect' : name,
+      label: position.suspect ? 'Position suspect' : label,
       isPressable,
     });
   }

@@ -18,6 +18,7 @@ const MIN_CHART_SHAPE_SIZE = 3;
 export const buildScene = (
   layers: readonly MapLayer[],
   viewport: MapViewport,
+  bottomClearance = 0,
 ): MapScene & Pick<ClusteredMarkers, 'membersByClusterId'> => {
   const { width, height, camera } = viewport;
   const project = createProjection(viewport);
@@ -54,7 +55,7 @@ export const buildScene = (
 
   return {
     markers,
-    labels: layOutLabels(markers, viewport),
+    labels: layOutLabels(markers, viewport, bottomClearance),
     lines: layers.flatMap(layer => layer.lines ?? []).filter(isShapeVisible),
     areas: layers.flatMap(layer => layer.areas ?? []).filter(isShapeVisible),
     membersByClusterId: clustered.membersByClusterId,

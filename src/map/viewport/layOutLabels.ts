@@ -65,10 +65,12 @@ const getAttributionBox = ({ left, bottom }: ScreenBox): ScreenBox => ({
  * Gives each marker in view, by priority, the first side where its label covers no marker and no
  * other label. A marker that lies under another gets none, since it would seem to name that one.
  * Only the label of a selection or an emergency is exempt, and may cover other markers.
+ * No label enters the `bottomClearance` points above the bottom inset, where controls float.
  */
 export const layOutLabels = (
   markers: readonly SceneMarker[],
   viewport: MapViewport,
+  bottomClearance = 0,
 ): SceneLabel[] => {
   const project = createProjection(viewport);
   const clearArea = getClearArea(viewport);
@@ -78,7 +80,8 @@ export const layOutLabels = (
   const markerBoxes = entries.map(({ point, radius }) => createBox(point, 2 * radius));
 
   const labels: SceneLabel[] = [];
-  const textBoxes = [getAttributionBox(clearArea)];
+  const controlsBox = { ...clearArea, top: clearArea.bottom - bottomClearance };
+  const textBoxes = [getAttributionBox(clearArea), controlsBox];
   for (const [index, { marker, point, radius }] of entries.entries()) {
     if (!marker.label || labels.length === MAX_LABEL_COUNT || !containsPoint(clearArea, point)) {
       continue;

@@ -65,7 +65,7 @@ export const TrackMap = ({ vessel, data, view }: TrackMapProps) => {
     [targets, position, selection.mmsi],
   );
   const vesselLayer = useMemo(
-    () => buildOwnVesselLayer(vessel, { emergency, nowMs, isPressable: true }),
+    () => buildOwnVesselLayer(vessel, { emergency, nowMs, label: vessel.name, isPressable: true }),
     [vessel, emergency, nowMs],
   );
   const layers = useMemo(

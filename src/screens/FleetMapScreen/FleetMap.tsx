@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import {
   buildRouteLayer,
   listVesselFixes,
@@ -25,7 +25,8 @@ const SELECTION_MAX_ZOOM = 11;
 /** The only part of the screen that renders when positions change. */
 export const FleetMap = ({ view, activeRoute, topInset, bottomInset }: FleetMapProps) => {
   const { target, requestId } = view;
-  const { route, status: routeStatus } = activeRoute;
+  const route = useDeferredValue(activeRoute.route);
+  const routeStatus = useDeferredValue(activeRoute.status);
   const { fleetLayer, selectedVessel } = useFleetLayer(view.selectedVesselId);
   const { markers } = fleetLayer;
   const routeLayer = useMemo((): MapLayer => (route ? buildRouteLayer(route) : {}), [route]);

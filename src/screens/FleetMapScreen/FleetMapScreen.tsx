@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenStatusBar } from '../../components/common';
@@ -12,7 +12,6 @@ import { FleetSearch } from './FleetSearch';
 import { useActiveRoute } from './useActiveRoute';
 import { useFleetView } from './useFleetView';
 import { VesselCard } from './VesselCard';
-import { VesselSummary } from './VesselSummary';
 
 const SEARCH_ROW_HEIGHT = spacing.sm + sizes.disc;
 /** On a shorter phone the search row gives way to the card, which leaves room for the route. */
@@ -32,6 +31,11 @@ export const FleetMapScreen = ({ navigation }: ScreenProps<'FleetMap'>) => {
   const [cardHeight, setCardHeight] = useState(0);
   const hasSearch =
     status === 'ready' && (!vesselId || windowHeight >= MIN_WINDOW_HEIGHT_FOR_SEARCH_AND_CARD);
+
+  const openDetails = useCallback(
+    (id: string) => navigation.navigate('ShipDetail', { vesselId: id }),
+    [navigation],
+  );
 
   return (
     <View
@@ -55,17 +59,13 @@ export const FleetMapScreen = ({ navigation }: ScreenProps<'FleetMap'>) => {
       )}
       {vesselId && (
         <VesselCard
+          vesselId={vesselId}
           maxHeight={screenHeight * MAX_CARD_HEIGHT_RATIO}
           onHeightChange={setCardHeight}
+          onRetryRoute={activeRoute.status === 'failed' ? activeRoute.retry : null}
+          onDetails={openDetails}
           onClose={view.deselectVessel}
-        >
-          <VesselSummary
-            vesselId={vesselId}
-            activeRoute={activeRoute}
-            onDetails={() => navigation.navigate('ShipDetail', { vesselId })}
-            onClose={view.deselectVessel}
-          />
-        </VesselCard>
+        />
       )}
     </View>
   );

@@ -2,15 +2,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../styles';
 import { useBackButton } from './useBackButton';
+import { VesselSummary, type VesselSummaryProps } from './VesselSummary';
 
-interface VesselCardProps extends PropsWithChildren {
+interface VesselCardProps extends VesselSummaryProps {
   maxHeight: number;
   onHeightChange: (height: number) => void;
-  onClose: () => void;
 }
 
 const HANDLE_HEIGHT = 16;
@@ -28,35 +28,38 @@ const CardBackground = ({ style }: BottomSheetBackgroundProps) => (
 );
 
 /** The bottom sheet of the selected vessel. It is as tall as its content, up to `maxHeight`. */
-export const VesselCard = ({ maxHeight, onHeightChange, onClose, children }: VesselCardProps) => {
-  const { width } = useWindowDimensions();
-  useBackButton(onClose);
-  return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      enablePanDownToClose
-      maxDynamicContentSize={maxHeight}
-      handleComponent={CardHandle}
-      backgroundComponent={CardBackground}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-      onClose={onClose}
-    >
-      <BottomSheetScrollView>
-        <View
-          testID="vessel-card"
-          style={styles.content}
-          onLayout={({ nativeEvent }) =>
-            onHeightChange(Math.min(maxHeight, HANDLE_HEIGHT + nativeEvent.layout.height))
-          }
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
-  );
-};
+export const VesselCard = memo(
+  ({ maxHeight, onHeightChange, ...summaryProps }: VesselCardProps) => {
+    const { onClose } = summaryProps;
+    const { width } = useWindowDimensions();
+    useBackButton(onClose);
+    return (
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        maxDynamicContentSize={maxHeight}
+        handleComponent={CardHandle}
+        backgroundComponent={CardBackground}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView>
+          <View
+            testID="vessel-card"
+            style={styles.content}
+            onLayout={({ nativeEvent }) =>
+              onHeightChange(Math.min(maxHeight, HANDLE_HEIGHT + nativeEvent.layout.height))
+            }
+          >
+            <VesselSummary {...summaryProps} />
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   background: {

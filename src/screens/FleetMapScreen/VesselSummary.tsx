@@ -9,12 +9,12 @@ import { useNow } from '../../hooks/useNow';
 import { layout, spacing } from '../../styles';
 import { formatLaggingFixAge, formatLastDataAge, getFreshness } from '../../utils/freshness';
 import { formatAge, formatEta } from '../../utils/time';
-import type { ActiveRoute } from './useActiveRoute';
 
-interface VesselSummaryProps {
+export interface VesselSummaryProps {
   vesselId: string;
-  activeRoute: ActiveRoute;
-  onDetails: () => void;
+  /** Null unless the route has failed to load. */
+  onRetryRoute: (() => void) | null;
+  onDetails: (vesselId: string) => void;
   onClose: () => void;
 }
 
@@ -33,7 +33,7 @@ const SummaryRow = ({ label, value }: { label: string; value: string | null }) =
 
 export const VesselSummary = ({
   vesselId,
-  activeRoute,
+  onRetryRoute,
   onDetails,
   onClose,
 }: VesselSummaryProps) => {
@@ -69,13 +69,9 @@ export const VesselSummary = ({
         label="Last trusted fix"
         value={trustedPosition && formatAge(trustedPosition.at, nowMs)}
       />
-      <Button label="Details" onPress={onDetails} style={styles.details} />
-      {activeRoute.status === 'failed' && (
-        <Button
-          variant="text"
-          label="Could not load the route. Try again"
-          onPress={activeRoute.retry}
-        />
+      <Button label="Details" onPress={() => onDetails(vesselId)} style={styles.details} />
+      {onRetryRoute && (
+        <Button variant="text" label="Could not load the route. Try again" onPress={onRetryRoute} />
       )}
     </>
   );

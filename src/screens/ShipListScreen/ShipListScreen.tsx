@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import {
   CardList,
   CountTiles,
@@ -22,23 +22,26 @@ const renderVessel = (vesselId: string) => <ShipListItem vesselId={vesselId} />;
 export const ShipListScreen = () => {
   const [query, setQuery] = useState('');
   const [isAttentionOnly, setIsAttentionOnly] = useState(false);
+  // The field and the chips respond at once, and the rows follow in an interruptible render.
+  const listedQuery = useDeferredValue(query);
+  const listsAttentionOnly = useDeferredValue(isAttentionOnly);
   const status = useFleetStatus();
   const vesselCount = useVesselIds().length;
   const freshCount = useFreshCount();
   const attentionIds = useAttentionIds();
-  const matchingIds = useVesselSearch(query);
+  const matchingIds = useVesselSearch(listedQuery);
   const { refresh, isRefreshing } = useRefresh();
 
   const listedIds = useMemo(
-    () => (isAttentionOnly ? matchingIds.filter(id => attentionIds.has(id)) : matchingIds),
-    [isAttentionOnly, matchingIds, attentionIds],
+    () => (listsAttentionOnly ? matchingIds.filter(id => attentionIds.has(id)) : matchingIds),
+    [listsAttentionOnly, matchingIds, attentionIds],
   );
 
   const renderEmptyState = () => {
     if (status !== 'ready') {
       return <FleetPlaceholder status={status} onRetry={refresh} />;
     }
-    return query.trim() === '' ? (
+    return listedQuery.trim() === '' ? (
       <StateMessage icon={CircleCheck} message="No vessel needs attention." />
     ) : (
       <NoMatchingVessel />
@@ -61,7 +64,7 @@ export const ShipListScreen = () => {
         header={
           status === 'ready' && (
             <>
-              {query === '' && (
+              {listedQuery === '' && (
                 <CountTiles
                   tiles={[
                     { label: 'Vessels', count: vesselCount, color: 'primary' },

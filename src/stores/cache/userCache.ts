@@ -70,9 +70,20 @@ export class UserCache {
     });
   }
 
+  private listNextBatch(): [name: string, value: unknown][] {
+    const batch: [string, unknown][] = [];
+    for (const entry of this.pendingWrites) {
+      batch.push(entry);
+      if (batch.length === WRITE_BATCH_SIZE) {
+        break;
+      }
+    }
+    return batch;
+  }
+
   private readonly drainPendingWrites = createCoalescedTask(async () => {
     while (this.pendingWrites.size > 0) {
-      const batch = [...this.pendingWrites].slice(0, WRITE_BATCH_SIZE);
+      const batch = this.listNextBatch();
       try {
         await this.storage.write(
           batch.map(([name, value]) => [name, value === undefined ? '' : JSON.stringify(value)]),

@@ -19,6 +19,7 @@ const addServerBehindProxy = async () => {
   return {
     server,
     proxy,
+    waitForHealth,
     cutDatabase: () => {
       proxy.cut();
       return waitForHealth(503);
@@ -35,6 +36,9 @@ const openEachSocket = async (server, user, vessel) => [
   await user.openLive(server),
   await user.openPhone(server),
 ];
+
+const sendMessage = (live, vessel, body) =>
+  live.sendFrame({ type: 'chat.send', vesselId: vessel.id, body, clientId: randomUUID() });
 
 test('a database outage gives 503, and the server recovers by itself', async () => {
   const { server, cutDatabase, restoreDatabase } = await addServerBehindProxy();
@@ -66,16 +70,14 @@ test('after losing LISTEN, a server delivers what it missed and makes its apps r
   const { server, cutDatabase, restoreDatabase } = await addServerBehindProxy();
   const { user, admin, vessel } = await bed.addFleet();
   const senderLive = await admin.openLive();
-  const sendMessage = body =>
-    senderLive.sendFrame({ type: 'chat.send', vesselId: vessel.id, body, clientId: randomUUID() });
-  sendMessage('Before');
+  sendMessage(senderLive, vessel, 'Before');
   await senderLive.waitForFrame('chat.accepted');
   const [uplink, live, phone] = await openEachSocket(server, user, vessel);
   await uplink.waitForFrame('chat');
 
   await cutDatabase();
   await vessel.postRecords([buildAlert()]);
-  sendMessage('During');
+  sendMessage(senderLive, vessel, 'During');
   await senderLive.waitForFrame('chat.accepted', 1);
   await restoreDatabase();
 
@@ -95,6 +97,18 @@ test('after losing LISTEN, a server applies the revocations that it missed', asy
   for (const { closed } of sockets) {
     expect((await closed).code).toBe(CLOSE_CODES.unauthenticated);
   }
+});
+
+test('without LISTEN, a server sends no event to a member whom another server has removed', async () => {
+  const { server, proxy, waitForHealth } = await addServerBehindProxy();
+  const { user, admin, vessel, membership } = await bed.addFleet();
+  const [userLive, adminLive] = [await user.openLive(server), await admin.openLive(server)];
+  proxy.cutListener();
+  await waitForHealth(503);
+  await admin.call('removeMembership', { params: membership });
+  await vessel.postRecords([buildAlert()], server);
+  await adminLive.waitForFrame('alert.new');
+  expect(await userLive.flushFrames('alert.new')).toEqual([]);
 });
 
 test('a server that stays without LISTEN sends its idle clients to another server', async () => {
@@ -130,6 +144,52 @@ test('an alert whose commit succeeded without an answer is pushed, and stored on
   await phone.waitForFrame('push');
   await vessel.postRecords(records, server);
   expect(await user.listAlerts()).toMatchObject([{ occurrenceCount: 1 }]);
+});
+
+test('an alert whose commit succeeds after its connection failed is pushed', async () => {
+  const { server, proxy } = await addServerBehindProxy();
+  const { user, vessel } = await bed.addFleet();
+  const phone = await user.openPhone(server);
+  const delayedCommit = proxy.delayNextCommit();
+  await expect(vessel.postRecords([buildAlert()], server)).rejects.toThrow('503');
+  expect(await phone.flushFrames('push')).toEqual([]);
+  const sendCommit = await delayedCommit;
+  sendCommit();
+  expect((await phone.waitForFrame('push')).notification.channel).toBe('emergency');
+});
+
+test('no message overtakes one that could not be stored', async () => {
+  const { server, proxy } = await addServerBehindProxy();
+  const { user, vessel } = await bed.addFleet();
+  const live = await user.openLive(server);
+  proxy.on('request', (chunk, connection) => chunk.includes('First') && connection.destroy());
+  sendMessage(live, vessel, 'First');
+  sendMessage(live, vessel, 'Second');
+  expect((await live.closed).code).toBe(TRY_AGAIN_LATER);
+  await server.close();
+  expect((await user.call('listMessages', { params: vessel.params })).messages).toEqual([]);
+});
+
+test("a device that a vanished server has locked blocks no other phone's push", async () => {
+  const { user, admin, vessel } = await bed.addFleet();
+  const credential = await user.registerPhone();
+  bed.addCleanup(() => bed.runSql('rollback'));
+  await bed.runSql('begin; select from push_devices for no key update');
+  await (await bed.openPushSocket(credential)).flushFrames('push');
+  const otherPhone = await admin.openPhone();
+  await vessel.postRecords([buildAlert()]);
+  expect((await otherPhone.waitForFrame('push')).notification.channel).toBe('emergency');
+});
+
+test('a push registration that races with a revocation is refused as unauthenticated', async () => {
+  const { user } = await bed.addFleet();
+  await bed.runSql('begin');
+  await bed.runSql('delete from sessions where user_id = $1', [user.id]);
+  const errorCode = user.getErrorCode('registerPushToken', { body: { platform: 'android' } });
+  const blockedQuery = 'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))';
+  await waitUntil(async () => (await bed.runSql(blockedQuery)).length > 0);
+  await bed.runSql('commit');
+  expect(await errorCode).toBe('unauthenticated');
 });
 
 test('a database outage does not count as silence', async () => {

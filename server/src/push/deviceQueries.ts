@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@headland/contract';
 import { sql } from 'kysely';
 import { isAccountUsable, isNotificationEnabled } from '../accounts';
-import { getTimestamp, type Context } from '../core';
+import { ApiError, getTimestamp, type Context } from '../core';
 import { matchAnyUuid, type Database, type PushSubject, type Tables } from '../db';
 
 type PushContext = Omit<Context, 'events'>;
@@ -70,6 +70,13 @@ export const upsertDevice = async (
   device: Omit<Tables['pushDevices'], 'id' | 'pendingCredentialHash'>,
 ) => {
   const { sessionId, platform, apnsToken, credentialHash, lastSeenAt } = device;
+  // The session may have been revoked since the request was authorized.
+  await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'Sign in again.'));
   await db
     .deleteFrom('pushDevices')
     .where('apnsToken', '=', apnsToken)
@@ -96,11 +103,18 @@ export const activateCredentials = async (db: Database, credentialHashes: string
     .execute();
 };
 
+/** Skips a locked device, because the pushes of all phones would wait for its lock. */
 export const markDevicesSeen = async ({ db, clock }: PushContext, deviceIds: string[]) => {
+  const unlockedIds = db
+    .selectFrom('pushDevices')
+    .select('id')
+    .where('id', '=', matchAnyUuid(deviceIds))
+    .forNoKeyUpdate()
+    .skipLocked();
   await db
     .updateTable('pushDevices')
     .set({ lastSeenAt: getTimestamp(clock) })
-    .where('id', '=', matchAnyUuid(deviceIds))
+    .where('id', 'in', unlockedIds)
     .execute();
 };
 

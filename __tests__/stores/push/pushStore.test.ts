@@ -1,3 +1,4 @@
+import { NetworkError } from '../../../src/services';
 import { advanceTime, startSession } from '../../setup/startSession';
 
 test('registers once for a launch, however often it reloads', async () => {
@@ -18,6 +19,17 @@ test('registers again after the background, where the server may have dropped it
   await advanceTime();
 
   expect(phone.api.listRequests('registerPushToken')).toHaveLength(2);
+});
+
+test('stays registered when a refresh does not reach the server', async () => {
+  const phone = await startSession();
+  phone.api.failRoute('registerPushToken', new NetworkError('timeout'));
+
+  phone.socket.dropConnections();
+  await advanceTime();
+
+  expect(phone.api.listRequests('registerPushToken')).toHaveLength(2);
+  expect(phone.getState('push').registration).toBe('registered');
 });
 
 test('deregisters when the permission is withdrawn, so that the phone counts as mute', async () => {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
-import type { NotificationAccess, Services } from '../../services';
+import { NetworkError, type NotificationAccess, type Services } from '../../services';
 import { createCoalescedTask } from '../../utils/coalescedTask';
 import { getErrorCode } from '../errorMessage';
 import type { StoreContext } from '../storeContext';
@@ -34,12 +34,15 @@ export const createPushStore = (
   { notifier, pushTransport }: Services,
 ) =>
   createStore<PushState>()((set, get) => {
+    let isRefreshDue = false;
+
     const setPromptStage = (promptStage: PromptStage) => {
       set({ promptStage });
       cache.write(PROMPT_ENTRY, promptStage);
     };
 
     const registerPhone = async () => {
+      isRefreshDue = false;
       const body = await pushTransport.createRegistration();
       const { credential, deliverable } = await api.request('registerPushToken', { body });
       await pushTransport.start(credential);
@@ -60,13 +63,17 @@ export const createPushStore = (
           return;
         }
         set({ access });
-        if (access.isPermitted && get().registration !== 'registered') {
+        if (access.isPermitted && (isRefreshDue || get().registration !== 'registered')) {
           await registerPhone();
         } else if (!access.isPermitted && get().registration !== 'deregistered') {
           await deregisterPhone();
         }
-      } catch {
-        set({ registration: 'failed' });
+      } catch (error) {
+        // A refresh that did not reach the server leaves the current registration in force.
+        isRefreshDue = true;
+        if (get().registration !== 'registered' || !(error instanceof NetworkError)) {
+          set({ registration: 'failed' });
+        }
       }
     });
 
@@ -88,9 +95,7 @@ export const createPushStore = (
       },
 
       invalidateRegistration: () => {
-        if (get().registration === 'registered') {
-          set({ registration: 'unknown' });
-        }
+        isRefreshDue = true;
       },
 
       postponePermission: () => setPromptStage('postponed'),

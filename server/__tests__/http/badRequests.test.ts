@@ -71,6 +71,7 @@ test.each([
   ['within the limit', compressBatch('x'.repeat(LIMITS.uplinkBatchBytes - 100)), 200],
   ['that inflates past the limit', compressBatch('x'.repeat(LIMITS.uplinkBatchBytes)), 413],
   ['that is cut short', compressBatch('x').subarray(0, 20), 400],
+  ['that is not gzip at all', Buffer.from('plain text'), 400],
 ])('a gzipped batch %s gets its status', async (_, body, expectedStatus) => {
   const { unitKey } = (await bed.addFleet()).vessel;
   const headers = {

@@ -61,6 +61,8 @@ export const buildApp = async (
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });
   await app.register(rateLimit, {
+    // The router applies it, ahead of authorization.
+    global: false,
     max: MAX_REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
     keyGenerator: request => getBearerSecret(request.headers).slice(0, 64) || request.ip,

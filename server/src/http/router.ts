@@ -1,5 +1,5 @@
 import { API_ROUTES, LIMITS, type RouteDefinition, type RouteName } from '@headland/contract';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, getBearerSecret, parseInput, type Context } from '../core';
 import { ExportedFile } from '../exports';
 import { authorizeRequest, RESOURCE_GUARDS, type Caller, type Parameters } from './authorization';
@@ -8,6 +8,11 @@ import type { RouteHandlers } from './routeHandlers';
 const MAX_BODY_BYTES = 1024 * 1024;
 
 type Handler = (input: object) => unknown;
+
+interface RequestParts {
+  Params: Parameters;
+  Querystring: Parameters;
+}
 
 /** `?type=` means the same as leaving `type` out. */
 const omitEmptyValues = (query: Parameters): Parameters =>
@@ -39,21 +44,23 @@ const registerRoute = (
 ): void => {
   assertParametersGuarded(definition.path);
   const isUnitRoute = definition.access === 'unit';
-  app.route<{ Params: Parameters; Querystring: Parameters }>({
+
+  // Runs before decompression and parsing, so the body of an unauthorized request is never read.
+  const authorizeCaller = async (request: FastifyRequest<RequestParts>) => {
+    const caller = await authorizeRequest(context, definition, {
+      secret: getBearerSecret(request.headers),
+      params: request.params,
+      query: omitEmptyValues(request.query),
+    });
+    request.setDecorator('caller', caller);
+  };
+
+  app.route<RequestParts>({
     method: definition.method,
     url: definition.path,
     bodyLimit: isUnitRoute ? LIMITS.uplinkBatchBytes : MAX_BODY_BYTES,
     // Ingest slows a unit down instead of refusing it.
-    config: isUnitRoute ? { rateLimit: false } : {},
-    // Before parsing, so that the body of an unauthorized request is never read.
-    preParsing: async request => {
-      const caller = await authorizeRequest(context, definition, {
-        secret: getBearerSecret(request.headers),
-        params: request.params,
-        query: omitEmptyValues(request.query),
-      });
-      request.setDecorator('caller', caller);
-    },
+    onRequest: isUnitRoute ? [authorizeCaller] : [app.rateLimit(), authorizeCaller],
     handler: async (request, reply) => {
       const { params, query, body } = definition;
       const result = await handler({

@@ -133,6 +133,14 @@ describe('a session that the server ends', () => {
     expect(phone.getSession()).toMatchObject({ stores: null, endReason: 'accountInactive' });
   });
 
+  test('is not revoked a second time', async () => {
+    const phone = await startWithFleet();
+
+    await expireSession(phone);
+
+    expect(phone.api.listRequests('signOut')).toEqual([]);
+  });
+
   test('sends its queued acknowledgement when the same user signs in again', async () => {
     const phone = await startWithFleet();
     const restoreRoute = await queueAcknowledgement(phone);

@@ -50,7 +50,8 @@ export const createSessionStore = (services: Services) =>
     };
 
     const endSession = (endReason: SessionEndReason | null) => {
-      const token = activeSession?.token;
+      // A token that the server has stopped recognising needs no revocation.
+      const token = endReason === 'expired' ? undefined : activeSession?.token;
       set({ endReason });
       const storesClosed = closeStores();
       return runExclusively(async () => {

@@ -1,5 +1,5 @@
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/fixtures';
-import { expect, test } from './support/fixtures';
+import { expect, REVOKED_REQUEST_CONSOLE_ERROR, test } from './support/fixtures';
 
 test("a change of speed unit applies at once on the user's other phone", async ({
   user,
@@ -22,7 +22,9 @@ test("a change of password signs out the user's other phone", async ({
   user,
   phone,
   secondPhone,
+  expectedConsoleErrors,
 }) => {
+  expectedConsoleErrors.push(REVOKED_REQUEST_CONSOLE_ERROR);
   await Promise.all([phone.signIn(user.email), secondPhone.signIn(user.email)]);
   await phone.openTab('Settings');
   await phone.getButton('Change password').click();

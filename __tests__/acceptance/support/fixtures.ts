@@ -9,6 +9,9 @@ import { getPreviewDirectory } from './previewDirectory';
 export const OFFLINE_CONSOLE_ERROR =
   /ERR_INTERNET_DISCONNECTED|WebSocket is closed before the connection is established/;
 
+/** What Chromium logs for a request that is in flight when its session ends. */
+export const REVOKED_REQUEST_CONSOLE_ERROR = /status of 40[13] /;
+
 type Organisation = Awaited<ReturnType<typeof createOrganisation>>;
 
 interface TestFixtures {

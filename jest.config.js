@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -27,4 +29,6 @@ const appProject = {
 module.exports = {
   projects: [appProject, 'contract', 'server', 'gateway', 'dev'],
   testTimeout: 60_000,
+  // More workers' servers could exceed PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(3, availableParallelism()),
 };

@@ -9,6 +9,7 @@ await rm(join(outputDirectory, 'chunks'), { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: ['src/main.ts'],
+  tsconfig: 'tsconfig.json',
   outdir: outputDirectory,
   outExtension: { '.js': '.mjs' },
   bundle: true,

@@ -5,7 +5,16 @@ import {
   parseDirection,
   parseTimeOfDayMs,
   parseTrailingText,
+  splitFields,
 } from '../../src/sentences/fields';
+
+test.each([
+  ['', ['']],
+  ['10.0,T', ['10.0', 'T']],
+  [',A,,', ['', 'A', '', '']],
+])('splits %p into the fields %j', (text, expected) => {
+  expect(splitFields(text)).toEqual(expected);
+});
 
 test.each(['', ' ', '.', 'NaN', '0x10', '1e3', '1.2.3', undefined])(
   'reads the number %p as null',

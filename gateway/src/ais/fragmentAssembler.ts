@@ -22,7 +22,7 @@ export class AisFragmentAssembler {
     if (fragmentCount === 1) {
       return payload;
     }
-    const key = [source, isOwnShip, fragmentCount, messageId, channel].join();
+    const key = `${source},${isOwnShip},${fragmentCount},${messageId},${channel}`;
     const partial = this.partialMessages.get(key);
     this.partialMessages.delete(key);
 

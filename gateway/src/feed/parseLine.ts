@@ -1,4 +1,4 @@
-import { hasValidChecksum } from './checksum';
+import { CHECKSUM_LENGTH, hasValidChecksum } from './checksum';
 import { parseTagBlocks, type Tags } from './tagBlocks';
 
 export interface Sentence {
@@ -18,7 +18,6 @@ interface ParsedLine {
 const ADDRESS = /[$!][A-Z][A-Z0-9]{4},/g;
 const CHECKSUM = /\*[0-9A-Fa-f]{2}/g;
 const ADDRESS_LENGTH = '$GPRMC,'.length;
-const CHECKSUM_LENGTH = '*00'.length;
 /** Bounds the work on a line that is full of sentence starts. */
 const MAX_CORRUPT_SENTENCES = 8;
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@headland/contract';
-import { parseDecimal } from '../sentences/fields';
-import { hasValidChecksum } from './checksum';
+import { parseDecimal, splitFields } from '../sentences/fields';
+import { CHECKSUM_LENGTH, hasValidChecksum } from './checksum';
 
 export interface Tags {
   /** The `s` parameter: the sending device. */
@@ -11,7 +11,7 @@ export interface Tags {
   groupId: string | null;
 }
 
-const TAG_BLOCK = /\\([a-zA-Z]:[^\\*]*)\*[0-9A-Fa-f]{2}(?=\\)/g;
+const TAG_BLOCK = /\\[a-zA-Z]:[^\\*]*\*[0-9A-Fa-f]{2}(?=\\)/g;
 const MAX_SOURCE_LENGTH = 32;
 // A device without a time source counts from its start, which gives a time in 1970.
 const MIN_TIME_MS = Date.UTC(1990, 0);
@@ -30,11 +30,12 @@ export const parseTagBlocks = (prefix: string): Tags | null => {
   if (!prefix.includes('\\')) {
     return tags;
   }
-  for (const [block, parameters = ''] of prefix.matchAll(TAG_BLOCK)) {
-    if (!hasValidChecksum(block, 1, parameters.length + 1)) {
+  for (const block of prefix.match(TAG_BLOCK) ?? []) {
+    const asteriskIndex = block.length - CHECKSUM_LENGTH;
+    if (!hasValidChecksum(block, 1, asteriskIndex)) {
       return null;
     }
-    for (const parameter of parameters.split(',')) {
+    for (const parameter of splitFields(block.slice(1, asteriskIndex))) {
       if (parameter.startsWith('s:')) {
         tags.source = parameter.slice(2, 2 + MAX_SOURCE_LENGTH) || null;
       } else if (parameter.startsWith('c:')) {

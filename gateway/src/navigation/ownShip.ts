@@ -1,5 +1,4 @@
 import {
-  formatTimestamp,
   MINUTE_MS,
   SECOND_MS,
   wrap360,
@@ -17,6 +16,7 @@ import { ReceiverSelector } from './receiverSelector';
 import { roundDecimals, roundDirection, roundSpeed } from './rounding';
 import { Sensor } from './sensor';
 import type { ShipClock } from './shipClock';
+import { TimestampFormatter } from './timestampFormatter';
 
 const SENSOR_TIMEOUT_MS = 15 * SECOND_MS;
 /** An older fix is no longer given as the ship's position. */
@@ -31,11 +31,11 @@ const roundCoordinates = ({ lat, lon }: Coordinates): Coordinates => ({
   lon: roundDecimals(lon, 6),
 });
 
-const buildPositionRecord = (fix: Fix): RecordOfKind<'position'> => {
+const buildPositionRecord = (fix: Fix, at: string): RecordOfKind<'position'> => {
   const { lat, lon } = roundCoordinates(fix);
   return {
     kind: 'position',
-    at: formatTimestamp(fix.atMs),
+    at,
     lat,
     lon,
     sogKn: roundSpeed(fix.motion?.sogKn ?? null),
@@ -61,9 +61,10 @@ export class OwnShip {
     private readonly shipClock: ShipClock,
     onRecord: (record: RecordOfKind<'position'>) => void,
   ) {
+    const formatter = new TimestampFormatter();
     this.assembler = new FixAssembler(fix => {
       this.emittedFix = fix;
-      onRecord(buildPositionRecord(fix));
+      onRecord(buildPositionRecord(fix, formatter.formatTime(fix.atMs)));
     });
   }
 

@@ -1,13 +1,13 @@
-import { formatTimestamp } from '@headland/contract';
 import type { Clock } from '../clock';
 import type { FeedMode } from '../feed/feedCalendar';
+import { TimestampFormatter } from './timestampFormatter';
 
 /** The ship's time: that of the latest fix, or the computer's until the feed states one. */
 export class ShipClock {
   private feedMs: number;
   private clockMs: number;
   private hasFix = false;
-  private formatted = { timeMs: NaN, timestamp: '' };
+  private readonly formatter = new TimestampFormatter();
 
   constructor(
     private readonly mode: FeedMode,
@@ -20,13 +20,8 @@ export class ShipClock {
   readonly getTimeMs: Clock = () =>
     this.mode === 'live' ? this.feedMs + this.clock() - this.clockMs : this.feedMs;
 
-  /** Cached, since a recording dates many records with one time and formatting is slow. */
   getTimestamp(): string {
-    const timeMs = this.getTimeMs();
-    if (timeMs !== this.formatted.timeMs) {
-      this.formatted = { timeMs, timestamp: formatTimestamp(timeMs) };
-    }
-    return this.formatted.timestamp;
+    return this.formatter.formatTime(this.getTimeMs());
   }
 
   setFixTime(atMs: number): void {

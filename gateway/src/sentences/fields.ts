@@ -23,6 +23,18 @@ const KNOTS_PER_UNIT = new Map([
   ['S', 1609.344 / METRES_PER_NAUTICAL_MILE],
 ]);
 
+/** Equals `text.split(',')`, which is slower on short strings. */
+export const splitFields = (text: string): string[] => {
+  const fields: string[] = [];
+  let startIndex = 0;
+  for (let index = text.indexOf(','); index >= 0; index = text.indexOf(',', startIndex)) {
+    fields.push(text.slice(startIndex, index));
+    startIndex = index + 1;
+  }
+  fields.push(text.slice(startIndex));
+  return fields;
+};
+
 export const parseDecimal = (field: Field = ''): number | null =>
   DECIMAL.test(field) ? Number(field) : null;
 

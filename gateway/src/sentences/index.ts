@@ -2,6 +2,7 @@ import { decodeAlc } from './alc';
 import { decodeAlf } from './alf';
 import { decodeAlr } from './alr';
 import { decodeCur } from './cur';
+import { splitFields } from './fields';
 import { decodeGga } from './gga';
 import { decodeGll } from './gll';
 import { decodeHdg } from './hdg';
@@ -40,4 +41,4 @@ const DECODERS = new Map<string, SentenceDecoder>([
 
 /** Decodes the comma-separated `data` of a sentence. Returns null for an unknown `formatter`. */
 export const decodeSentence = (formatter: string, data: string): Reading | null =>
-  DECODERS.get(formatter)?.(data.split(',')) ?? null;
+  DECODERS.get(formatter)?.(splitFields(data)) ?? null;

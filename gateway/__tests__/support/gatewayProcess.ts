@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { addCleanup } from './lifecycle';
 
-const SOURCE_ENTRY = ['--import', 'tsx', path.join(__dirname, '../../src/main.ts')];
+const ENTRY_FILE = path.join(__dirname, '../../start.mjs');
 
 /** Runs the gateway's command line in a process of its own. */
 export const spawnGateway = (args: string[], env = {}) => {
-  const child = spawn(process.execPath, [...SOURCE_ENTRY, ...args], {
+  const child = spawn(process.execPath, [ENTRY_FILE, ...args], {
     env: { ...process.env, UNIT_KEY: '', BRIDGE_PASSCODE: '', ...env },
   });
   const output = { stdout: '', stderr: '' };

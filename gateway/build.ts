@@ -4,13 +4,16 @@ import { build } from 'esbuild';
 import { bundlePage } from './src/bridge/pageBundle';
 
 const OUTPUT_DIRECTORY = path.resolve(process.argv[2] ?? path.join(__dirname, 'dist'));
+const ENTRY_POINTS = { main: 'src/main.ts', aisWorker: 'src/ais/aisWorker.ts' };
 
 /** Builds a directory that needs only Node, since a ship may have no access to a registry. */
 const buildGateway = async (): Promise<void> => {
   await build({
-    entryPoints: [path.join(__dirname, 'src/main.ts')],
-    outfile: path.join(OUTPUT_DIRECTORY, 'gateway.js'),
-    tsconfig: path.join(__dirname, 'tsconfig.json'),
+    absWorkingDir: __dirname,
+    entryPoints: ENTRY_POINTS,
+    outdir: OUTPUT_DIRECTORY,
+    outExtension: { '.js': '.bundle.js' },
+    tsconfig: 'tsconfig.json',
     platform: 'node',
     target: 'node20',
     bundle: true,
@@ -20,8 +23,10 @@ const buildGateway = async (): Promise<void> => {
     legalComments: 'external',
     external: ['esbuild'],
   });
-  // ggencoder runs its self-test when the file that holds it is the process's entry point.
-  await writeFile(path.join(OUTPUT_DIRECTORY, 'main.js'), "require('./gateway.js');\n");
+  // ggencoder runs its self-test when the file that holds it is a thread's entry point.
+  for (const name of Object.keys(ENTRY_POINTS)) {
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.js`), `require('./${name}.bundle.js');\n`);
+  }
   await writeFile(path.join(OUTPUT_DIRECTORY, 'package.json'), '{ "type": "commonjs" }\n');
 
   const pageDirectory = path.join(OUTPUT_DIRECTORY, 'public');

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { buildAisSentences, packClassA, packVoyage } from './support/aisSentences';
 import { spawnGateway } from './support/gatewayProcess';
 import { createTemporaryDirectory, runCleanups } from './support/lifecycle';
 import { buildRtz } from './support/routes';
@@ -8,10 +9,20 @@ import { startShorePeer } from './support/shorePeer';
 
 afterEach(runCleanups);
 
-const runOnFile = async (command, content) => {
+const spawnOnFile = async (command, content) => {
   const filePath = path.join(await createTemporaryDirectory(), 'sample');
   await writeFile(filePath, content);
-  return spawnGateway([command, filePath]).result;
+  return spawnGateway([command, filePath]);
+};
+
+const runOnFile = async (command, content) => (await spawnOnFile(command, content)).result;
+
+const decodeText = async text => {
+  const { stdout } = await runOnFile('decode', text);
+  return stdout
+    .trimEnd()
+    .split('\n')
+    .map(line => JSON.parse(line));
 };
 
 const spawnRun = async ({ url, unitKey }) =>
@@ -21,16 +32,49 @@ const spawnRun = async ({ url, unitKey }) =>
   );
 
 test('decode prints one JSON record a line', async () => {
-  const { stdout } = await runOnFile(
-    'decode',
-    `${buildRmc()}\n${buildRmc({ atMs: START_MS + 1000 })}\n`,
+  expect(await decodeText(`${buildRmc()}\n${buildRmc({ atMs: START_MS + 1000 })}\n`)).toMatchObject(
+    [{ at: '2026-03-14T12:00:00.000Z' }, { at: '2026-03-14T12:00:01.000Z' }],
   );
-  expect(
-    stdout
-      .trimEnd()
-      .split('\n')
-      .map(line => JSON.parse(line).at),
-  ).toEqual(['2026-03-14T12:00:00.000Z', '2026-03-14T12:00:01.000Z']);
+});
+
+describe('a recording that is long enough for a second thread', () => {
+  const mmsis = Array.from({ length: 15_000 }, (_, index) => 200_000_000 + index);
+  const buildRecording = (...lastLines) =>
+    [
+      buildRmc(),
+      ...mmsis.flatMap(mmsi => buildAisSentences(packClassA({ mmsi }))),
+      ...lastLines,
+    ].join('\n');
+
+  test('keeps its order', async () => {
+    const targets = (await decodeText(buildRecording())).filter(({ kind }) => kind === 'aisTarget');
+    expect(targets.map(target => Number(target.mmsi))).toEqual(mmsis);
+  });
+
+  test('gives the same records as a short one', async () => {
+    const ownShip = { mmsi: 257000009, lat: 35.6, lon: 139.8, sogKn: 7, cogDeg: 95 };
+    const lines = [
+      ...buildAisSentences(packVoyage()),
+      ...buildAisSentences(packClassA({ sogKn: 102.3 })),
+      ...buildAisSentences(packVoyage({ mmsi: ownShip.mmsi }), 'VDO'),
+      ...buildAisSentences(packClassA({ ...ownShip, second: 20 }), 'VDO'),
+      ...buildAisSentences(packClassA({ ...ownShip, second: 62 }), 'VDO'),
+    ];
+    const expected = await decodeText([buildRmc(), ...lines].join('\n'));
+    expect(expected.map(({ kind }) => kind)).toEqual([
+      'aisTarget',
+      'voyage',
+      'position',
+      'position',
+    ]);
+    expect((await decodeText(buildRecording(...lines))).slice(mmsis.length)).toEqual(expected);
+  });
+
+  test('ends quietly when its reader closes the pipe', async () => {
+    const { child, result } = await spawnOnFile('decode', `${buildRecording()}\n`.repeat(2));
+    child.stdout.on('data', chunk => chunk.includes('"200014') && child.stdout.destroy());
+    expect(await result).toMatchObject({ exitCode: 0, stderr: '' });
+  });
 });
 
 test('route prints one route object', async () => {

@@ -1,4 +1,5 @@
 import type { UplinkRecord } from '@headland/contract';
+import { decodeAisInParallel } from './ais/parallelDecoder';
 import { AlertRegister, type RegisteredAlert } from './alerts/alertRegister';
 import { applyBridgeAlert } from './alerts/bridgeAlerts';
 import { FeedDecoder } from './feed/feedDecoder';
@@ -40,7 +41,8 @@ export async function* decodeRecording(
   });
 
   const decoder = new FeedDecoder('recording', clock);
-  for await (const observations of readRecording(chunks, decoder, onWarning)) {
+  const batches = decodeAisInParallel(readRecording(chunks, decoder, onWarning));
+  for await (const observations of batches) {
     ship.addObservations(observations);
     yield records.splice(0);
   }

@@ -86,11 +86,11 @@ const readVoyage = ({ destination, etaMo, etaDay, etaHr, etaMin }: AisDecode): A
   };
 };
 
-/** Decodes the payload of a complete vessel message. Returns null for any other. */
+export const isVesselPayload = (payload: string): boolean =>
+  payload.length >= (MIN_PAYLOAD_LENGTHS.get(payload.charAt(0)) ?? Infinity);
+
+/** Decodes a payload that passes `isVesselPayload`. Returns null if its MMSI is invalid. */
 export const decodeAisPayload = (payload: string): AisMessage | null => {
-  if (payload.length < (MIN_PAYLOAD_LENGTHS.get(payload.charAt(0)) ?? Infinity)) {
-    return null;
-  }
   const decoded = new AisDecode(`!${appendChecksum(`AIVDM,1,1,,A,${payload},0`)}`);
   if (decoded.immsi === 0 || decoded.immsi > MAX_MMSI) {
     return null;

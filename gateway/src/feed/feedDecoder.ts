@@ -1,4 +1,4 @@
-import { decodeAisPayload } from '../ais/aisMessage';
+import { isVesselPayload } from '../ais/aisMessage';
 import { AisFragmentAssembler } from '../ais/fragmentAssembler';
 import { BoundedMap } from '../boundedMap';
 import type { Clock } from '../clock';
@@ -119,8 +119,9 @@ export class FeedDecoder {
       }
       case 'aisFragment': {
         const payload = this.aisFragments.addFragment(source, reading);
-        const message = payload === null ? null : decodeAisPayload(payload);
-        return message ? [{ type: 'ais', source, isOwnShip: reading.isOwnShip, message }] : [];
+        return payload !== null && isVesselPayload(payload)
+          ? [{ type: 'ais', source, isOwnShip: reading.isOwnShip, payload, message: null }]
+          : [];
       }
       case 'alert': {
         // A device without a clock states 000000.

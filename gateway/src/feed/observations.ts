@@ -40,11 +40,13 @@ export interface SensorObservation {
     MotionReading | TrueHeadingReading | MagneticHeadingReading | WindReading | CurrentReading;
 }
 
-interface AisObservation {
+export interface AisObservation {
   type: 'ais';
   source: string;
   isOwnShip: boolean;
-  message: AisMessage;
+  payload: string;
+  /** The content of `payload`, if it has been decoded in advance. */
+  message: AisMessage | null;
 }
 
 export interface AlertObservation {

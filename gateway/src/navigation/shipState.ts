@@ -1,10 +1,11 @@
 import type { RecordOfKind } from '@headland/contract';
-import type { AisMessage, AisVoyage } from '../ais/aisMessage';
+import { decodeAisPayload, type AisMessage, type AisVoyage } from '../ais/aisMessage';
 import type { AlertContext } from '../alerts/alertRegister';
 import { BoundedMap } from '../boundedMap';
 import type { Clock } from '../clock';
 import type { FeedMode } from '../feed/feedCalendar';
 import type {
+  AisObservation,
   AlertListObservation,
   AlertObservation,
   Observation,
@@ -67,9 +68,7 @@ export class ShipState {
       case 'sensor':
         return this.addSensorReading(observation);
       case 'ais':
-        return observation.isOwnShip
-          ? this.addOwnAisMessage(observation.source, observation.message)
-          : this.addTargetMessage(observation.message);
+        return this.addAisObservation(observation);
       case 'alert':
       case 'alertList':
         return this.listener.onBridgeAlert(observation, this.getAlertContext());
@@ -88,6 +87,15 @@ export class ShipState {
         return this.weather.addWind(source, reading);
       case 'current':
         return this.weather.addCurrent(source, reading);
+    }
+  }
+
+  private addAisObservation(observation: AisObservation): void {
+    const message = observation.message ?? decodeAisPayload(observation.payload);
+    if (message && observation.isOwnShip) {
+      this.addOwnAisMessage(observation.source, message);
+    } else if (message) {
+      this.addTargetMessage(message);
     }
   }
 

@@ -4,7 +4,11 @@ import { LatitudeSchema, LongitudeSchema, UuidSchema } from '../primitives';
 import { LabelSchema } from './voyage';
 
 /** A GeoJSON position. An altitude is dropped. */
-const VertexSchema = v.tuple([LongitudeSchema, LatitudeSchema]);
+const VertexSchema = v.pipe(
+  v.tuple([LongitudeSchema, LatitudeSchema]),
+  // valibot builds a tuple by pushing, which leaves it three times the size of this copy.
+  v.transform(([lon, lat]): [number, number] => [lon, lat]),
+);
 
 const createVertexListSchema = (minLength: number) =>
   v.pipe(v.array(VertexSchema), v.minLength(minLength), v.maxLength(LIMITS.chartObjectVertices));

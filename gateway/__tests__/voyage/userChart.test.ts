@@ -60,6 +60,17 @@ test.each([
   expect(() => parseDocument(document)).toThrow(reason);
 });
 
+test('refuses too many values before it parses them', () => {
+  expect(() => parseUserChart(Buffer.from('[0,'.repeat(500_001)))).toThrow(
+    'more than 1000000 values',
+  );
+});
+
+test('refuses a chart that does not fit one batch', () => {
+  const line = { type: 'LineString', coordinates: Array(20_000).fill([10 / 3, 100 / 3]) };
+  expect(() => parseDocument(buildCollection(Array(6).fill(line)))).toThrow('limit of 4 MB');
+});
+
 test('refuses a half-written file', () => {
   expect(() => parseUserChart(Buffer.from('{"type":"FeatureColl'))).toThrow(
     'Invalid or incomplete JSON',

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 
 const MEGABYTE = 1024 * 1024;
 /** Leaves room for the attachments of a route archive. */
@@ -11,9 +10,20 @@ export const assertSize = (subject: string, byteCount: number, maxBytes: number)
   }
 };
 
+/** Whether `text` has over `maxCount` matches of `pattern`. It stops there, and keeps none. */
+export const hasExcessMatches = (text: string, pattern: RegExp, maxCount: number): boolean => {
+  const scanner = new RegExp(pattern, 'g');
+  let count = 0;
+  while (count <= maxCount && scanner.test(text)) {
+    count++;
+  }
+  return count > maxCount;
+};
+
 /** Reads a route or chart file, and never more than one byte past the size limit. */
 export const readVoyageFile = async (filePath: string): Promise<Uint8Array> => {
-  const content = await buffer(createReadStream(filePath, { end: MAX_FILE_BYTES }));
+  const chunks = await createReadStream(filePath, { end: MAX_FILE_BYTES }).toArray();
+  const content = Buffer.concat(chunks);
   assertSize('The file', content.length, MAX_FILE_BYTES);
   if (content.length === 0) {
     throw new Error('The file is empty');

@@ -8,9 +8,13 @@ import {
 } from '@headland/contract';
 import * as v from 'valibot';
 import { getErrorMessage } from '../errors';
-import { assertSize, decodeText } from './fileContent';
+import { assertSize, decodeText, hasExcessMatches } from './fileContent';
 
 const MAX_COLLECTION_DEPTH = 8;
+/** Parsing time and memory follow this count. A vertex is three values: an array and two numbers. */
+const MAX_VALUE_COUNT = 1_000_000;
+/** One of these characters precedes each array element and object member. */
+const VALUE_DELIMITER = /[[{,]/;
 /** Leaves room in a batch for the record and the frame around the objects. */
 const MAX_CHART_BYTES = LIMITS.uplinkBatchBytes - 1024;
 const LABEL_PROPERTIES = ['label', 'name', 'title', 'text', 'description'];
@@ -83,6 +87,9 @@ const convertFeature = (feature: unknown, index: number): ChartShape[] => {
 };
 
 const parseJsonText = (text: string): unknown => {
+  if (hasExcessMatches(text, VALUE_DELIMITER, MAX_VALUE_COUNT)) {
+    throw new Error(`The JSON has more than ${MAX_VALUE_COUNT} values`);
+  }
   try {
     return JSON.parse(text);
   } catch (cause) {
@@ -98,12 +105,16 @@ const listFeatures = (value: unknown): unknown[] => {
   return [document.type === 'Feature' ? document : { geometry: document }];
 };
 
+/** Measures one object and its delimiter at a time, so that no copy of the whole chart is made. */
+const countJsonBytes = (objects: ChartShape[]): number =>
+  objects.reduce((sum, object) => sum + Buffer.byteLength(JSON.stringify(object)) + 1, 1);
+
 /** Parses a GeoJSON feature collection, feature or geometry into user chart objects. */
 export const parseUserChart = (content: Uint8Array): ChartShape[] => {
   const objects = listFeatures(parseJsonText(decodeText(content))).flatMap(convertFeature);
   if (objects.length > LIMITS.chartObjects) {
     throw new Error(`Expected at most ${LIMITS.chartObjects} objects, found ${objects.length}`);
   }
-  assertSize('The chart', Buffer.byteLength(JSON.stringify(objects)), MAX_CHART_BYTES);
+  assertSize('The chart', countJsonBytes(objects), MAX_CHART_BYTES);
   return objects;
 };

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { SyntaxValidator } from 'fast-xml-validator';
 import { getErrorMessage } from '../errors';
+import { hasExcessMatches } from './fileContent';
 
 /** Keys are lower-case local names. Those of attributes start with `@`. */
 export type XmlElement = Record<string, unknown>;
@@ -33,16 +34,13 @@ const isElement = (value: unknown): value is XmlElement =>
 /** The parser gives an element without attributes or children as a string. */
 const convertNode = (node: unknown): XmlElement => (isElement(node) ? node : {});
 
-const hasExcessMarkup = (xml: string): boolean =>
-  xml.split(MARKUP_CHARACTER, MAX_MARKUP_COUNT + 2).length - 1 > MAX_MARKUP_COUNT;
-
 /** The parser alone accepts a truncated document, so the syntax is validated first. */
 export const parseXml = (text: string): XmlElement => {
   const xml = text.trim().replace(LONG_WHITE_SPACE, ' ');
   if (OVERLONG_TAG.test(xml)) {
     throw new Error(`An XML tag is longer than ${MAX_TAG_LENGTH} characters`);
   }
-  if (hasExcessMarkup(xml)) {
+  if (hasExcessMatches(xml, MARKUP_CHARACTER, MAX_MARKUP_COUNT)) {
     throw new Error(`The XML has more than ${MAX_MARKUP_COUNT} tags, attributes and entities`);
   }
   try {

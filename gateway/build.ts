@@ -4,7 +4,11 @@ import { build } from 'esbuild';
 import { bundlePage } from './src/bridge/pageBundle';
 
 const OUTPUT_DIRECTORY = path.resolve(process.argv[2] ?? path.join(__dirname, 'dist'));
-const ENTRY_POINTS = { main: 'src/main.ts', aisWorker: 'src/ais/aisWorker.ts' };
+const ENTRY_POINTS = {
+  main: 'src/main.ts',
+  gatewayWorker: 'src/cli/gatewayWorker.ts',
+  aisWorker: 'src/ais/aisWorker.ts',
+};
 
 /** Builds a directory that needs only Node, since a ship may have no access to a registry. */
 const buildGateway = async (): Promise<void> => {

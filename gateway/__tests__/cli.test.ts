@@ -99,6 +99,14 @@ test('run needs UNIT_KEY', async () => {
   });
 });
 
+test('run prints one line when it cannot start', async () => {
+  const { result } = await spawnRun({ ...(await startShorePeer()), unitKey: 'two words' });
+  expect(await result).toMatchObject({
+    exitCode: 1,
+    stderr: 'error: Invalid unit key: expected printable ASCII without spaces\n',
+  });
+});
+
 test('run delivers its standard input and exits', async () => {
   const shore = await startShorePeer();
   const { child, result } = await spawnRun(shore);

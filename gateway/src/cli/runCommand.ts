@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@headland/contract';
-import { pino, stdTimeFunctions } from 'pino';
-import { startGateway } from '../startGateway';
+import { runGatewayThread } from './gatewayThread';
 
 export interface RunFlags {
   server: string;
@@ -22,7 +21,7 @@ export const runGateway = async (flags: RunFlags): Promise<void> => {
   if (!UNIT_KEY) {
     throw new Error("UNIT_KEY is not set: expected the vessel's unit key");
   }
-  const gateway = await startGateway({
+  await runGatewayThread({
     serverUrl: flags.server,
     unitKey: UNIT_KEY,
     inputs: flags.input,
@@ -37,10 +36,5 @@ export const runGateway = async (flags: RunFlags): Promise<void> => {
     bridgePort: flags.bridgePort,
     bridgeNames: flags.bridgeName,
     bridgePasscode: BRIDGE_PASSCODE || undefined,
-    logger: pino({ base: null, timestamp: stdTimeFunctions.isoTime }),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void gateway.close());
-  }
-  await gateway.finished;
 };

@@ -16,6 +16,7 @@ const openConnection = (shore, timeouts) => {
     idleMs: 30_000,
     pongMs: 30_000,
     ackMs: 30_000,
+    postIdleMs: 30_000,
     ...timeouts,
   });
   return connect(jest.fn(), new AbortController().signal);
@@ -44,6 +45,18 @@ test('sends an alert while a telemetry batch awaits its ack', async () => {
   await shore.waitForRecords('position');
   gateway.writeLines([buildAlf()]);
   expect(await shore.waitForRecords('alert')).toHaveLength(1);
+});
+
+test("an alert's ack does not remove a batch that still awaits its own", async () => {
+  const { shore, gateway } = await startGatewayWithPeer();
+  shore.isAcknowledging = false;
+  gateway.writeLines([buildRmc()]);
+  await shore.waitForRecords('position');
+  shore.isAcknowledging = true;
+  gateway.writeLines([buildAlf()]);
+  await gateway.waitForState(({ alerts }) => alerts[0]?.delivery.state === 'delivered');
+  shore.dropConnections();
+  expect(await shore.waitForRecords('position', 2)).toHaveLength(2);
 });
 
 test('uploads a large chart by POST', async () => {
@@ -86,6 +99,13 @@ test('closes a connection whose ack does not arrive', async () => {
   const connection = await openConnection(shore, { ackMs: 10 });
   await expect(connection.sendBatch(['{}'])).rejects.toThrow();
   expect(connection.closed.reason.message).toBe('No ack within 10 ms');
+});
+
+test('gives up a POST that is not answered', async () => {
+  const shore = await startShorePeer();
+  shore.isAnsweringPosts = false;
+  const connection = await openConnection(shore, { postIdleMs: 200 });
+  await expect(connection.sendBatch([LARGE_CHART])).rejects.toThrow('POST was idle for 200 ms');
 });
 
 describe('a refused key', () => {

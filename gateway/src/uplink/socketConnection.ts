@@ -18,6 +18,7 @@ interface SocketTimeouts {
   idleMs: number;
   pongMs: number;
   ackMs: number;
+  postIdleMs: number;
 }
 
 const DEFAULT_TIMEOUTS: SocketTimeouts = {
@@ -25,6 +26,7 @@ const DEFAULT_TIMEOUTS: SocketTimeouts = {
   idleMs: 30 * SECOND_MS,
   pongMs: 30 * SECOND_MS,
   ackMs: 90 * SECOND_MS,
+  postIdleMs: 300 * SECOND_MS,
 };
 
 /** A larger record (a route or a chart) would block alerts and heartbeats, so it goes by POST. */
@@ -37,7 +39,6 @@ class SocketConnection implements Connection {
   readonly closed = this.controller.signal;
   /** Emits each ack under its `seq`. */
   private readonly acks = new EventEmitter();
-  private nextSeq = 1;
 
   constructor(
     private readonly socket: WebSocket,
@@ -59,10 +60,10 @@ class SocketConnection implements Connection {
   }
 
   async sendBatch(records: readonly string[]): Promise<AckFrame> {
-    const seq = this.nextSeq++;
+    const seq = this.findFreeSeq();
     const frame = serializeBatch(seq, records);
     if (records.some(record => record.length > MAX_SOCKET_RECORD_LENGTH)) {
-      return postBatch(this.endpoint, frame, this.closed);
+      return postBatch(this.endpoint, frame, this.timeouts.postIdleMs, this.closed);
     }
     const { ackMs } = this.timeouts;
     const timer = setTimeout(() => this.close(new Error(`No ack within ${ackMs} ms`)), ackMs);
@@ -78,6 +79,15 @@ class SocketConnection implements Connection {
   close(reason: unknown): void {
     this.controller.abort(reason);
     this.socket.terminate();
+  }
+
+  /** A number that repeats compresses better than a counter, in the batch and in its ack. */
+  private findFreeSeq(): number {
+    let seq = 1;
+    while (this.acks.listenerCount(String(seq)) > 0) {
+      seq++;
+    }
+    return seq;
   }
 
   /** Pings only when the server is silent, since acks already prove the link. */

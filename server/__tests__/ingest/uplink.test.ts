@@ -1,5 +1,6 @@
 import { CLOSE_CODES, HOUR_MS, LIMITS, MINUTE_MS, SECOND_MS } from '@headland/contract';
 import WebSocket from 'ws';
+import { startServerProxy } from '../../../dev/proxies';
 import {
   buildAisTarget,
   buildAlert,
@@ -231,6 +232,19 @@ test('answers a malformed frame with an error and keeps the socket open', async 
   sendBatches(uplink, [[buildPosition()]]);
   await uplink.waitForFrame('ack');
   expect(uplink.frames.map(({ type }) => type)).toEqual(['error', 'error', 'ack']);
+});
+
+test('compresses a repeated ack to a few bytes', async () => {
+  const proxy = await startServerProxy(() => bed.server.url);
+  const uplink = await (await bed.addFleet()).vessel.openUplink({ url: proxy.httpUrl });
+  sendBatches(uplink, [[buildPosition()]]);
+  await uplink.waitForFrame('ack');
+  let byteCount = 0;
+  proxy.on('response', chunk => (byteCount += chunk.length));
+  sendBatches(uplink, [[buildPosition()]]);
+  await uplink.waitForFrame('ack', 1);
+  proxy.close();
+  expect(byteCount).toBeLessThan(10);
 });
 
 test('closes the socket on a compressed frame that inflates past the limit', async () => {

@@ -17,8 +17,7 @@ export const sendJson = (socket: WebSocket, json: string): void => {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
     dropStalledPeer(socket);
   } else if (isOpen(socket)) {
-    // A deflate context would cost each socket 256 KiB.
-    socket.send(json, { compress: false });
+    socket.send(json);
   }
 };
 

@@ -50,8 +50,14 @@ export const createUplinkEndpoint = (
     heartbeatIntervalMs: MINUTE_MS,
     options: {
       maxPayload: LIMITS.uplinkBatchBytes,
-      // The default limit of 10 would let only that many frames into each group commit.
-      perMessageDeflate: { concurrencyLimit: 500, zlibInflateOptions: { chunkSize: 8 * 1024 } },
+      perMessageDeflate: {
+        // The default limit of 10 would let only that many frames into each group commit.
+        concurrencyLimit: 500,
+        zlibInflateOptions: { chunkSize: 8 * 1024 },
+        // An ack only repeats the one before it. A default context would cost each socket 256 KiB.
+        serverMaxWindowBits: 9,
+        zlibDeflateOptions: { chunkSize: 1024, memLevel: 1 },
+      },
     },
     acceptUpgrade: async unitKey => {
       const vesselId = await authenticateUnit(db, unitKey);

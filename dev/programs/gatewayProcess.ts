@@ -13,12 +13,13 @@ export interface GatewayProcessOptions {
   dataDirectory: string;
   /** Further flags of `run`. */
   flags?: string[];
+  env?: NodeJS.ProcessEnv;
 }
 
 /** Runs the built gateway on its standard input, with the bridge page on an ephemeral port. */
 export const spawnGateway = (
   cleanup: CleanupStack,
-  { entryFile, serverUrl, unitKey, dataDirectory, flags = [] }: GatewayProcessOptions,
+  { entryFile, serverUrl, unitKey, dataDirectory, flags = [], env }: GatewayProcessOptions,
 ): Promise<GatewayProcess> =>
   spawnProgram(cleanup, {
     entryFile,
@@ -30,6 +31,6 @@ export const spawnGateway = (
       '--bridge-port=0',
       ...flags,
     ],
-    env: { UNIT_KEY: unitKey },
+    env: { ...env, UNIT_KEY: unitKey },
     readySchema: ReadyLogSchema,
   });

@@ -1,2 +1,3 @@
 export * from './databaseProxy';
 export * from './tcpProxy';
+export * from './tlsProxy';

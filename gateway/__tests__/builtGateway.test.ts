@@ -4,6 +4,7 @@ import { HOUR_MS } from '@headland/contract';
 import { CleanupStack } from '../../dev/cleanupStack';
 import { runQuery } from '../../dev/database';
 import { buildGateway, createBridgeClient, spawnGateway } from '../../dev/programs';
+import { startTlsProxy } from '../../dev/proxies';
 import { cleanupStack, createTemporaryDirectory, runCleanups } from './support/lifecycle';
 import { startServerWithVessel } from './support/realServer';
 import { LARGE_CHART } from './support/routes';
@@ -20,8 +21,8 @@ beforeAll(async () => {
 afterEach(runCleanups);
 afterAll(() => buildCleanup.close());
 
-const spawnBuiltGateway = (serverUrl, unitKey, dataDirectory) =>
-  spawnGateway(cleanupStack, { entryFile, serverUrl, unitKey, dataDirectory });
+const spawnBuiltGateway = (serverUrl, unitKey, dataDirectory, env = {}) =>
+  spawnGateway(cleanupStack, { entryFile, serverUrl, unitKey, dataDirectory, env });
 
 const drainOutbox = async (...args) => {
   const { stdin, exited } = await spawnBuiltGateway(...args);
@@ -35,15 +36,29 @@ test('serves the bridge page from outside the checkout', async () => {
   expect(await (await fetch(`${bridgeUrl}/main.js`)).text()).toContain('Raise emergency');
 });
 
-test('the server stores a chart that is too large for the socket', async () => {
+test('the server stores a chart that is too large for the socket, over TLS', async () => {
   const { url, unitKey, databaseUrl } = await startServerWithVessel(cleanupStack);
   const dataDirectory = await createTemporaryDirectory();
   mkdirSync(path.join(dataDirectory, 'voyage'));
   writeFileSync(path.join(dataDirectory, 'voyage/chart.geojson'), LARGE_CHART);
-  await drainOutbox(url, unitKey, dataDirectory);
+  const proxy = await startTlsProxy(cleanupStack, url);
+  await drainOutbox(proxy.url, unitKey, dataDirectory, proxy.env);
   expect(await runQuery(databaseUrl, 'select kind from user_chart_objects')).toEqual([
     { kind: 'line' },
   ]);
+});
+
+test('refuses a server whose certificate is not trusted', async () => {
+  const { url, unitKey } = await startShorePeer();
+  const proxy = await startTlsProxy(cleanupStack, url);
+  const gateway = await spawnBuiltGateway(proxy.url, unitKey, await createTemporaryDirectory());
+  const { link } = await createBridgeClient(gateway.bridgeUrl).waitForState(
+    state => state.link.state !== 'connecting',
+  );
+  expect(link).toMatchObject({
+    state: 'disconnected',
+    error: expect.stringMatching(/certificate/),
+  });
 });
 
 test('after nine hours without a link and a kill, the emergency arrives first and each record once', async () => {

@@ -2,32 +2,12 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createSecureServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
-import forge from 'node-forge';
-
-const PEM = {
-  publicKeyEncoding: { type: 'spki', format: 'pem' },
-  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-};
-
-const createCertificate = () => {
-  const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048, ...PEM });
-  const certificate = forge.pki.createCertificate();
-  const name = [{ name: 'commonName', value: 'APNs test server' }];
-  certificate.publicKey = forge.pki.publicKeyFromPem(publicKey);
-  certificate.validity.notAfter = new Date(Date.now() + 3_600_000);
-  certificate.setSubject(name);
-  certificate.setIssuer(name);
-  certificate.setExtensions([
-    { name: 'subjectAltName', altNames: [{ type: 2, value: 'localhost' }] },
-  ]);
-  certificate.sign(forge.pki.privateKeyFromPem(privateKey), forge.md.sha256.create());
-  return { key: privateKey, cert: forge.pki.certificateToPem(certificate) };
-};
+import { createCertificate, PEM_ENCODINGS } from '../../../dev/certificate';
 
 /** Starts a loopback HTTP/2 server that answers as APNs does. */
 export const startApnsServer = async () => {
   const { key, cert } = createCertificate();
-  const signingKeys = generateKeyPairSync('ec', { namedCurve: 'P-256', ...PEM });
+  const signingKeys = generateKeyPairSync('ec', { namedCurve: 'P-256', ...PEM_ENCODINGS });
   const requests = [];
   const failuresByPath = new Map();
   const getPath = token => `/3/device/${token}`;

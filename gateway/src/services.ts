@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Logger } from 'pino';
 import { AlertService } from './alerts/alertService';
@@ -60,10 +59,6 @@ export const createServices = async (
 
   const directory = path.resolve(
     options.voyageDirectory ?? path.join(options.dataDirectory, 'voyage'),
-  );
-  // A network share that is down must not stop the ship's alerts. The scans keep reporting it.
-  await mkdir(directory, { recursive: true }).catch((error: unknown) =>
-    logger.warn(`Cannot create the voyage directory: ${getErrorMessage(error)}`),
   );
   const voyageDirectory = new VoyageDirectory({
     directory,

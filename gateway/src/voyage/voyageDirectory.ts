@@ -1,6 +1,9 @@
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { SECOND_MS } from '@headland/contract';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
+import { waitForTask } from '../delays';
 import { getErrorMessage } from '../errors';
 import type { Store, Transaction } from '../store/store';
 import { listFiles, type ListedFile } from './directoryListing';
@@ -26,6 +29,8 @@ interface VoyageDirectoryDependencies {
   logger: Logger;
 }
 
+const SCAN_TIMEOUT_MS = 3 * SECOND_MS;
+
 /** An error of the operating system, such as a locked file, may pass without the file changing. */
 const isSystemError = (error: unknown): boolean =>
   typeof error === 'object' && error !== null && 'syscall' in error;
@@ -39,6 +44,7 @@ export class VoyageDirectory {
   private listing = new Map<string, ListedFile>();
   /** A refusal with a null signature is retried at each scan. */
   private readonly refusals = new Map<string, { signature: string | null; reason: string }>();
+  private isScanning = false;
 
   constructor(private readonly dependencies: VoyageDirectoryDependencies) {}
 
@@ -50,9 +56,28 @@ export class VoyageDirectory {
     return [...this.refusals].map(([fileName, { reason }]) => ({ fileName, reason }));
   }
 
-  /** Imports each new file that has not changed since the previous scan, or at once if `isInitial`. */
+  /**
+   * Imports each new file that has not changed since the previous scan, or at once if `isInitial`.
+   * A network share that hangs must not stop the ship's alerts, so a slow scan is left running.
+   */
   async scanFiles({ isInitial = false } = {}): Promise<void> {
-    const { directory, store, importHistory } = this.dependencies;
+    if (this.isScanning) {
+      return;
+    }
+    this.isScanning = true;
+    const scan = this.runScan(isInitial).finally(() => (this.isScanning = false));
+    if (!(await waitForTask(scan, SCAN_TIMEOUT_MS))) {
+      this.refuseFile(this.path, null, new Error('The directory does not answer'));
+    }
+  }
+
+  private async runScan(isInitial: boolean): Promise<void> {
+    const { directory, store, importHistory, logger } = this.dependencies;
+    if (isInitial) {
+      await mkdir(directory, { recursive: true }).catch((error: unknown) =>
+        logger.warn(`Cannot create the voyage directory: ${getErrorMessage(error)}`),
+      );
+    }
     const files = await listFiles(directory).catch((error: unknown) => {
       this.refuseFile(directory, null, error);
       return null;

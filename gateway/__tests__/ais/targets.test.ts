@@ -34,6 +34,15 @@ test('reads a class A target with its name', async () => {
   ]);
 });
 
+test.each([257000000, 257000001, 257000002, 257000003])(
+  'reads the name of %d, whose transponder states a future AIS version',
+  async mmsi => {
+    expect(
+      await decodePayloads(packVoyage({ mmsi, version: 3 }), packClassA({ mmsi })),
+    ).toMatchObject([{ mmsi: String(mmsi), name: 'SKARV' }]);
+  },
+);
+
 test('reads a class B target with its name', async () => {
   expect(
     await decodePayloads(packClassBName('TERN'), packClassB({ lat: -33.5, lon: -71.75 })),

@@ -67,8 +67,10 @@ export const packVoyage = ({
   day = 20,
   hour = 6,
   minute = 30,
+  version = 0,
 } = {}) =>
   packMessage(5, mmsi, 424, [
+    [38, packInteger(version, 2)],
     [112, packText(name)],
     [
       274,

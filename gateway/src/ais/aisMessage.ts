@@ -31,6 +31,11 @@ const LONG_RANGE_TYPE = 27;
 /** The codes 61 to 63 replace the second of a position that was not measured. */
 const MIN_UNMEASURED_SECOND = 61;
 const MAX_MMSI = 999_999_999;
+/** The characters that stand for the six-bit values 0 to 63. */
+const PAYLOAD_ALPHABET = '0123456789:;<=>?@ABCDEFGHIJKLMNOPQRSTUVW`abcdefghijklmnopqrstuvw';
+// The version of a type 5 message is bits 38 and 39, in the middle of its seventh character.
+const VERSION_INDEX = 6;
+const VERSION_MASK = 0b001100;
 
 /**
  * The payload length that covers the fields in use, by first character (types 1, 2, 3, 5, 18,
@@ -86,12 +91,23 @@ const readVoyage = ({ destination, etaMo, etaDay, etaHr, etaMin }: AisDecode): A
   };
 };
 
+/** ggencoder skips a type 5 message of AIS version 3, although its layout is the same. */
+const clearVersion = (payload: string): string => {
+  const value = PAYLOAD_ALPHABET.indexOf(payload.charAt(VERSION_INDEX)) & ~VERSION_MASK;
+  return (
+    payload.slice(0, VERSION_INDEX) +
+    PAYLOAD_ALPHABET.charAt(value) +
+    payload.slice(VERSION_INDEX + 1)
+  );
+};
+
 export const isVesselPayload = (payload: string): boolean =>
   payload.length >= (MIN_PAYLOAD_LENGTHS.get(payload.charAt(0)) ?? Infinity);
 
 /** Decodes a payload that passes `isVesselPayload`. Returns null if its MMSI is invalid. */
 export const decodeAisPayload = (payload: string): AisMessage | null => {
-  const decoded = new AisDecode(`!${appendChecksum(`AIVDM,1,1,,A,${payload},0`)}`);
+  const readable = payload.startsWith('5') ? clearVersion(payload) : payload;
+  const decoded = new AisDecode(`!${appendChecksum(`AIVDM,1,1,,A,${readable},0`)}`);
   if (decoded.immsi === 0 || decoded.immsi > MAX_MMSI) {
     return null;
   }
@@ -102,6 +118,6 @@ export const decodeAisPayload = (payload: string): AisMessage | null => {
     mmsi: decoded.mmsi,
     name: decoded.shipname || null,
     position: isInRange ? position : null,
-    voyage: decoded.aistype === VOYAGE_TYPE && decoded.valid ? readVoyage(decoded) : null,
+    voyage: decoded.aistype === VOYAGE_TYPE ? readVoyage(decoded) : null,
   };
 };

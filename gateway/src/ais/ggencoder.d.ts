@@ -2,7 +2,6 @@ declare module 'ggencoder' {
   /** Which properties are set depends on the message type. */
   export class AisDecode {
     constructor(sentence: string);
-    valid: boolean;
     aistype: number;
     mmsi: string;
     immsi: number;

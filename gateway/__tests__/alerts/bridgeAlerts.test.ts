@@ -165,6 +165,27 @@ test('does not clear an ALR alarm on an ALC list', async () => {
   expect(await decodeKinds([buildSentence('FDALR,,007,A,V,Smoke'), EMPTY_LIST])).toEqual(['alert']);
 });
 
+describe('an ALR without an alarm number', () => {
+  const alarm = buildSentence('FDALR,,007,A,V,Smoke');
+  const noAlarms = buildSentence('FDALR,,,V,V,');
+
+  test('clears an alarm whose end was missed, so that its next start is sent', async () => {
+    expect(await decodeKinds([alarm, noAlarms, alarm])).toEqual(['alert', 'alertCleared', 'alert']);
+  });
+
+  test("leaves another device's alarm", async () => {
+    expect(await decodeKinds([alarm, buildSentence('SDALR,,,V,V,')])).toEqual(['alert']);
+  });
+
+  test("leaves its device's ALF alert", async () => {
+    expect(await decodeKinds([buildAlf(), noAlarms])).toEqual(['alert']);
+  });
+
+  test('clears nothing while its condition is exceeded', async () => {
+    expect(await decodeKinds([alarm, buildSentence('FDALR,,,A,V,')])).toEqual(['alert']);
+  });
+});
+
 describe('a two-sentence ALF', () => {
   const title = buildSentence('FDALF,2,1,4,,B,E,V,,3001,1,1,0,Fire');
 

@@ -22,7 +22,7 @@ export interface AlertDefinition {
   type: UnitAlertType;
   severity: AlertSeverity;
   text: string;
-  /** The device whose ALC lists cover this alert, or null if none does. */
+  /** Identifies the device's lists that cover this alert. Null if none does. */
   listSource: string | null;
 }
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS, sanitizeText } from '@headland/contract';
 import type { AlertListObservation, AlertObservation } from '../feed/observations';
-import type { AlertIdentity } from '../sentences';
+import type { AlertFormatter, AlertIdentity } from '../sentences';
 import type { AlertContext, AlertDefinition, AlertRegister } from './alertRegister';
 
 /** A device time further ahead of the ship's is taken for a wrong clock. */
@@ -9,6 +9,10 @@ const REVISION_COUNT = 99;
 
 const buildAlertCode = (source: string, { mnemonic, alertId, instance }: AlertIdentity): string =>
   sanitizeText([source, mnemonic, alertId, instance].join(':'));
+
+/** A device's ALC lists do not cover its ALR alarms. */
+const buildListSource = (source: string, formatter: AlertFormatter): string =>
+  formatter === 'ALF' ? source : `${source},ALR`;
 
 const buildFallbackText = (source: string, { mnemonic, alertId }: AlertIdentity): string =>
   `Alert ${`${mnemonic} ${alertId}`.trim()} from ${source}`;
@@ -34,7 +38,7 @@ const applyAlert = (
     type: reading.priority === 'emergency' ? 'emergency' : 'bam',
     severity: reading.priority === 'emergency' ? 'alarm' : reading.priority,
     text: reading.text || fallbackText,
-    listSource: reading.formatter === 'ALF' ? source : null,
+    listSource: buildListSource(source, reading.formatter),
   };
   // An alert that is known only by its number is replaced once its device describes it.
   const known = register.getAlert(definition.code);
@@ -58,11 +62,12 @@ const applyAlert = (
  */
 const applyAlertList = (
   register: AlertRegister,
-  { source, entries }: AlertListObservation,
+  { source, formatter, entries }: AlertListObservation,
   context: AlertContext,
 ): void => {
+  const listSource = buildListSource(source, formatter);
   const entriesByCode = new Map(entries.map(entry => [buildAlertCode(source, entry), entry]));
-  for (const code of register.listCodes(source)) {
+  for (const code of register.listCodes(listSource)) {
     if (!entriesByCode.has(code)) {
       register.clearAlert(code, context);
     }
@@ -71,10 +76,7 @@ const applyAlertList = (
     const known = register.getAlert(code);
     if (!known) {
       const text = buildFallbackText(source, entry);
-      register.raiseAlert(
-        { code, type: 'bam', severity: 'warning', text, listSource: source },
-        context,
-      );
+      register.raiseAlert({ code, type: 'bam', severity: 'warning', text, listSource }, context);
     } else if (!known.isActive && isLaterRevision(entry.revision, known.revision)) {
       register.raiseAlert(known, context);
     }

@@ -47,7 +47,7 @@ export class AlertAssembler {
       this.partialLists.set(source, { ...part, entries });
       return [];
     }
-    return [...this.releaseAlert(source), { type: 'alertList', source, entries }];
+    return [...this.releaseAlert(source), { type: 'alertList', source, formatter: 'ALF', entries }];
   }
 
   /** Releases the alerts that have waited for their description since before the last call. */

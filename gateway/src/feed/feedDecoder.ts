@@ -133,6 +133,8 @@ export class FeedDecoder {
         return this.alerts.addDescription(source, reading);
       case 'alertListPart':
         return this.alerts.addListPart(source, reading);
+      case 'noAlarms':
+        return [{ type: 'alertList', source, formatter: 'ALR', entries: [] }];
       default:
         return [{ type: 'sensor', source, reading }];
     }

@@ -2,6 +2,7 @@ import type { Coordinates } from '@headland/contract';
 import type { AisMessage } from '../ais/aisMessage';
 import type {
   AlertEntry,
+  AlertFormatter,
   AlertReading,
   CurrentReading,
   MagneticHeadingReading,
@@ -57,10 +58,11 @@ export interface AlertObservation {
   reading: AlertReading;
 }
 
-/** The complete list of a device's ALF alerts that are not in the normal state. */
+/** All the alerts that a device reports by `formatter` and that are not in the normal state. */
 export interface AlertListObservation {
   type: 'alertList';
   source: string;
+  formatter: AlertFormatter;
   entries: AlertEntry[];
 }
 

@@ -83,12 +83,13 @@ export interface AlertEntry extends AlertIdentity {
   revision: number | null;
 }
 
+export type AlertFormatter = 'ALF' | 'ALR';
 export type AlertCondition = 'active' | 'rectified' | 'normal';
 export type AlertPriority = 'emergency' | AlertSeverity;
 
 export interface AlertReading extends AlertEntry {
   type: 'alert';
-  formatter: 'ALF' | 'ALR';
+  formatter: AlertFormatter;
   timeOfDayMs: number | null;
   condition: AlertCondition;
   priority: AlertPriority;
@@ -111,6 +112,11 @@ export interface AlertListPartReading {
   entries: AlertEntry[];
 }
 
+/** The device states that none of its ALR alarms is active. */
+interface NoAlarmsReading {
+  type: 'noAlarms';
+}
+
 /** What one sentence states, before it is dated or combined with others. */
 export type Reading =
   | FixReading
@@ -124,7 +130,8 @@ export type Reading =
   | AisFragmentReading
   | AlertReading
   | AlertDescriptionReading
-  | AlertListPartReading;
+  | AlertListPartReading
+  | NoAlarmsReading;
 
 /** Decodes the fields after the address. Returns null if they state nothing usable. */
 export type SentenceDecoder = (fields: readonly string[]) => Reading | null;

@@ -1,19 +1,21 @@
-import { writeFile } from 'node:fs/promises';
+import { open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildAisSentences, packClassA, packVoyage } from './support/aisSentences';
 import { spawnGateway } from './support/gatewayProcess';
-import { createTemporaryDirectory, runCleanups } from './support/lifecycle';
+import { cleanupStack, createTemporaryDirectory, runCleanups } from './support/lifecycle';
 import { buildRtz } from './support/routes';
 import { buildRmc, START_MS } from './support/sentences';
 import { startShorePeer } from './support/shorePeer';
 
 afterEach(runCleanups);
 
-const spawnOnFile = async (command, content) => {
+const saveFile = async content => {
   const filePath = path.join(await createTemporaryDirectory(), 'sample');
   await writeFile(filePath, content);
-  return spawnGateway([command, filePath]);
+  return filePath;
 };
+
+const spawnOnFile = async (command, content) => spawnGateway([command, await saveFile(content)]);
 
 const runOnFile = async (command, content) => (await spawnOnFile(command, content)).result;
 
@@ -25,10 +27,11 @@ const decodeText = async text => {
     .map(line => JSON.parse(line));
 };
 
-const spawnRun = async ({ url, unitKey }) =>
+const spawnRun = async ({ url, unitKey }, stdin = 'pipe') =>
   spawnGateway(
     ['run', '--server', url, '--input', '-', '--data-dir', await createTemporaryDirectory()],
     { UNIT_KEY: unitKey },
+    stdin,
   );
 
 test('decode prints one JSON record a line', async () => {
@@ -112,6 +115,15 @@ test('run delivers its standard input and exits', async () => {
   const { child, result } = await spawnRun(shore);
   child.stdin.end(buildRmc());
   expect(await result).toMatchObject({ exitCode: 0, stderr: '' });
+  expect(shore.records).toMatchObject([{ kind: 'position', lat: 35.5 }]);
+});
+
+test('run reads a file that is redirected to its standard input', async () => {
+  const shore = await startShorePeer();
+  const file = cleanupStack.addResource(await open(await saveFile(buildRmc())));
+  await (
+    await spawnRun(shore, file.fd)
+  ).result;
   expect(shore.records).toMatchObject([{ kind: 'position', lat: 35.5 }]);
 });
 

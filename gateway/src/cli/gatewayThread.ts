@@ -13,24 +13,13 @@ const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 3, maxOldGenerationSizeMb: 1
 export type WorkerOptions = Omit<GatewayOptions, 'stdin' | 'clock' | 'logger'>;
 
 /** Runs the gateway in a worker until it stops. An uncaught error there ends the process. */
-export const runGatewayThread = (options: WorkerOptions): Promise<void> =>
-  new Promise((resolve, reject) => {
-    const worker = new Worker(WORKER_FILE, {
-      workerData: options,
-      stdin: options.inputs.includes('-'),
-      resourceLimits: RESOURCE_LIMITS,
-    });
+export const runGatewayThread = (options: WorkerOptions): Promise<void> => {
+  const worker = new Worker(WORKER_FILE, { workerData: options, resourceLimits: RESOURCE_LIMITS });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => worker.postMessage('close'));
+  }
+  return new Promise((resolve, reject) => {
     worker.on('message', (errorMessage: string) => reject(new Error(errorMessage)));
     worker.on('exit', () => resolve());
-
-    const closeGateway = () => worker.postMessage('close');
-    process.once('SIGINT', closeGateway).once('SIGTERM', closeGateway);
-    if (worker.stdin) {
-      process.stdin.pipe(worker.stdin);
-      process.stdin.on('error', cause => {
-        closeGateway();
-        reject(new Error(`Standard input: ${cause.message}`, { cause }));
-      });
-      worker.on('exit', () => process.stdin.destroy());
-    }
   });
+};

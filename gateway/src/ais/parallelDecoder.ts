@@ -1,18 +1,15 @@
 import { on } from 'node:events';
-import path from 'node:path';
 import { Readable } from 'node:stream';
-import { Worker } from 'node:worker_threads';
 import type { AisObservation, Observation } from '../feed/observations';
+import { startWorker } from '../startWorker';
 import { unpackMessage, type MessageTuple } from './messageTuple';
 
-/** The build compiles `aisWorker.ts` to this file. */
-const WORKER_FILE = path.join(__dirname, 'aisWorker.js');
 /** Starting a thread takes about as long as decoding this many payloads. */
 const MIN_PAYLOAD_COUNT = 10_000;
 const MAX_PENDING_BATCHES = 8;
 
 class DecoderThread {
-  private readonly worker = new Worker(WORKER_FILE);
+  private readonly worker = startWorker('aisWorker');
   /** In the order of the requests. Rejects if the worker fails. */
   private readonly replies = on(this.worker, 'message');
 

@@ -40,7 +40,7 @@ test('decode prints one JSON record a line', async () => {
   );
 });
 
-describe('a recording that is long enough for a second thread', () => {
+describe('a recording that is long enough for worker threads', () => {
   const mmsis = Array.from({ length: 15_000 }, (_, index) => 200_000_000 + index);
   const buildRecording = (...lastLines) =>
     [

@@ -5,8 +5,9 @@ import { startWorker } from '../startWorker';
 import { unpackMessage, type MessageTuple } from './messageTuple';
 
 /** Starting a thread takes about as long as decoding this many payloads. */
-const MIN_PAYLOAD_COUNT = 10_000;
+const MIN_PAYLOAD_COUNT = 5000;
 const MAX_PENDING_BATCHES = 8;
+const MAX_THREAD_COUNT = 2;
 
 class DecoderThread {
   private readonly worker = startWorker('aisWorker');
@@ -28,21 +29,27 @@ class DecoderThread {
 }
 
 /**
- * Yields `batches` in order. In a long recording, their AIS payloads are decoded in advance on a
- * second thread, since they take over a third of the time.
+ * Yields `batches` in order. In a long recording, their AIS payloads are decoded in advance on
+ * other threads, since they take over a third of the time.
  */
 export async function* decodeAisInParallel(
   batches: AsyncIterable<Observation[]>,
 ): AsyncGenerator<Observation[]> {
-  let thread: DecoderThread | undefined;
+  const threads: DecoderThread[] = [];
+  let observationCount = 0;
   let payloadCount = 0;
+  let sharedBatchCount = 0;
 
   const decodeBatch = async (batch: Observation[]): Promise<Observation[]> => {
     const observations = batch.filter(observation => observation.type === 'ais');
+    observationCount += batch.length;
     payloadCount += observations.length;
     if (observations.length > 0 && payloadCount > MIN_PAYLOAD_COUNT) {
-      thread ??= new DecoderThread();
-      await thread.fillMessages(observations);
+      // One worker keeps up with the main thread unless most sentences are AIS.
+      const isMostlyAis = payloadCount > observationCount / 2;
+      const index = isMostlyAis ? sharedBatchCount++ % MAX_THREAD_COUNT : 0;
+      threads[index] ??= new DecoderThread();
+      await threads[index].fillMessages(observations);
     }
     return batch;
   };
@@ -50,6 +57,6 @@ export async function* decodeAisInParallel(
   try {
     yield* Readable.from(batches).map(decodeBatch, { concurrency: MAX_PENDING_BATCHES });
   } finally {
-    await thread?.close();
+    await Promise.all(threads.map(thread => thread.close()));
   }
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { CLOSE_CODES, DAY_MS, MINUTE_MS, SECOND_MS } from '@headland/contract';
+import pg from 'pg';
 import { startDatabaseProxy } from '../../../dev/proxies';
+import { buildClientConfig } from '../../src/db';
 import { buildAlert, buildPosition, buildTrack, clock, setUpTestBed, waitUntil } from '../support';
 
 const TRY_AGAIN_LATER = 1013;
@@ -64,6 +66,22 @@ test('during an outage nothing is acknowledged, and no socket is told that its s
     expect((await closed).code).toBe(TRY_AGAIN_LATER);
     expect(frames).toEqual([]);
   }
+});
+
+test("an alert outlasts the lock of a vanished server's transaction", async () => {
+  const { vessel } = await bed.addFleet();
+  const vanished = new pg.Client(buildClientConfig(bed.getDatabaseUrl())).on('error', () => {});
+  await vanished.connect();
+  bed.addCleanup(() => vanished.end());
+  await vanished.query('begin; select from vessel_urgent_states for update');
+
+  const ack = vessel.postRecords([buildAlert()]);
+  const waitingSql = `select from pg_stat_activity where datname = current_database()
+    and wait_event_type = 'Lock' and query_start < now() - interval '200 ms'`;
+  await waitUntil(async () => (await bed.runSql(waitingSql)).length > 0);
+  // The transaction's last statement arrives after the alert has begun to wait.
+  await vanished.query('select');
+  expect((await ack).discarded).toEqual([]);
 });
 
 test('after losing LISTEN, a server delivers what it missed and makes its apps reload', async () => {

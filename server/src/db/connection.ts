@@ -11,6 +11,8 @@ export type Database = Kysely<Tables>;
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
+/** Below the statement timeout, so that a statement outlasts a vanished server's lock. */
+const TRANSACTION_IDLE_TIMEOUT_MS = 4 * SECOND_MS;
 const POOL_IDLE_TIMEOUT_MS = 10 * SECOND_MS;
 /** Above the statement and idle timeouts, so that only a dead connection reaches it. */
 const SOCKET_TIMEOUT_MS = 12 * SECOND_MS;
@@ -49,7 +51,7 @@ export const buildClientConfig = (databaseUrl: string): pg.ClientConfig => ({
   ...buildUnboundedConfig(databaseUrl),
   statement_timeout: STATEMENT_TIMEOUT_MS,
   // Releases the row locks of a server that vanished in the middle of a transaction.
-  idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+  idle_in_transaction_session_timeout: TRANSACTION_IDLE_TIMEOUT_MS,
   stream: createSocketWithTimeout,
 });
 

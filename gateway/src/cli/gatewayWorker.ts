@@ -3,15 +3,13 @@ import { pino, stdTimeFunctions } from 'pino';
 import { getErrorMessage } from '../errors';
 import { startGateway } from '../startGateway';
 import type { WorkerOptions } from './gatewayThread';
-import { openStandardInput } from './standardInput';
 
 const reportFailure = (error: unknown) => parentPort?.postMessage(getErrorMessage(error));
 
 /** Runs until the gateway finishes by itself or the parent sends a message. */
 const runUntilClosed = async (options: WorkerOptions): Promise<void> => {
   const logger = pino({ base: null, timestamp: stdTimeFunctions.isoTime });
-  const stdin = options.inputs.includes('-') ? openStandardInput() : undefined;
-  const gateway = await startGateway({ ...options, logger, stdin });
+  const gateway = await startGateway({ ...options, logger });
   parentPort?.once('message', () => void gateway.close());
   await gateway.finished;
 };

@@ -4,6 +4,7 @@ import type { Clock } from '../clock';
 import { stripBrackets } from '../hosts';
 import type { Input } from './input';
 import { replayFile } from './replay';
+import { openStandardInput } from './standardInput';
 import { readStream } from './stream';
 import { readTcp } from './tcp';
 import { readUdp } from './udp';
@@ -13,7 +14,7 @@ const REPLAY_PREFIX = 'replay:';
 /** Creates the input that `source` names. `stdin` replaces the process's standard input. */
 export const createInput = (source: string, clock: Clock, stdin?: Readable): Input => {
   if (source === '-') {
-    const stream = stdin ?? process.stdin;
+    const stream = stdin ?? openStandardInput();
     return {
       name: 'Standard input',
       mode: 'live',

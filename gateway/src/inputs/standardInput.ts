@@ -6,7 +6,7 @@ import tty from 'node:tty';
 const STDIN_FD = 0;
 
 /**
- * Opens the process's standard input in a worker. Its `process.stdin` would pass each chunk through
+ * Opens the process's standard input. In a worker, `process.stdin` would pass each chunk through
  * the main thread, whose heap keeps up to 30 MB of them between collections.
  */
 export const openStandardInput = (): Readable => {

@@ -120,7 +120,7 @@ export class FeedDecoder {
       case 'aisFragment': {
         const payload = this.aisFragments.addFragment(source, reading);
         return payload !== null && isVesselPayload(payload)
-          ? [{ type: 'ais', source, isOwnShip: reading.isOwnShip, payload, message: null }]
+          ? [{ type: 'ais', source, isOwnShip: reading.isOwnShip, payload, message: undefined }]
           : [];
       }
       case 'alert': {

@@ -46,8 +46,8 @@ export interface AisObservation {
   source: string;
   isOwnShip: boolean;
   payload: string;
-  /** The content of `payload`, if it has been decoded in advance. */
-  message: AisMessage | null;
+  /** The result of `decodeAisPayload`, or undefined unless it has been decoded in advance. */
+  message: AisMessage | null | undefined;
 }
 
 export interface AlertObservation {

@@ -91,9 +91,9 @@ export class ShipState {
   }
 
   private addAisObservation(observation: AisObservation): void {
-    const message = observation.message ?? decodeAisPayload(observation.payload);
-    if (message && observation.isOwnShip) {
-      this.addOwnAisMessage(observation.source, message);
+    const { source, isOwnShip, payload, message = decodeAisPayload(payload) } = observation;
+    if (message && isOwnShip) {
+      this.addOwnAisMessage(source, message);
     } else if (message) {
       this.addTargetMessage(message);
     }

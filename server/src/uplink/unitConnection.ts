@@ -57,7 +57,7 @@ export class UnitConnection {
     this.applyBackpressure();
   }
 
-  /** The acknowledgements of one commit share a system call and a packet. */
+  /** On an uncompressed socket, the acks of one commit share a system call and a packet. */
   private sendAck(ack: AckFrame): void {
     if (this.transport.writableCorked === 0) {
       this.transport.cork();
